@@ -1,0 +1,49 @@
+// The shapes of the bundled course, as `npm run content` writes them.
+
+import type { Localized } from './language';
+
+export const PARTS_OF_SPEECH = ['noun', 'verb', 'particle', 'adjective', 'phrase'] as const;
+export type PartOfSpeech = (typeof PARTS_OF_SPEECH)[number];
+
+export type Book = { id: number; order: number; titles: Localized };
+
+export type Lesson = {
+  id: number;
+  bookId: number;
+  number: number;
+  titles: Localized;
+  /** In lesson order. Lets Home count progress before the words are loaded. */
+  wordIds: string[];
+};
+
+export type Spoken = { arabic: string; transliteration: string; audioFile: string };
+
+export type Word = Spoken & {
+  id: string;
+  lessonId: number;
+  order: number;
+  pos: PartOfSpeech;
+  translations: Localized;
+  plural?: Spoken;
+  present?: Spoken;
+};
+
+export const TENSES = ['past', 'present'] as const;
+export type Tense = (typeof TENSES)[number];
+
+// prettier-ignore
+export const PERSONS = [
+  '3ms', '3md', '3mp', '3fs', '3fd', '3fp', '2ms', '2md', '2mp', '2fs', '2fd', '2fp', '1s', '1p',
+] as const;
+export type Person = (typeof PERSONS)[number];
+
+export type ConjugationVerb = {
+  id: string;
+  /** The three root letters, separated by spaces. */
+  root: string;
+  meaning: Localized;
+  patternNote: Localized;
+  wordId?: string;
+};
+
+export type ConjugationForm = Spoken & { verbId: string; tense: Tense; person: Person };
