@@ -1,0 +1,122 @@
+// Reads a tab-separated table into clean cells, whatever editor or spreadsheet saved it.
+
+import { existsSync, readFileSync } from 'node:fs';
+
+import { CsvError, parse } from 'csv-parse/sync';
+import dropRightWhile from 'lodash/dropRightWhile';
+import zipObject from 'lodash/zipObject';
+
+import { type Fault, faultAt } from './fault';
+
+export type Row<Column extends string> = { file: string; line: number; cells: Record<Column, string> };
+
+export type Table<Column extends string> = {
+  file: string;
+  text: string;
+  /** The rows that could be read. With faults, some may be missing. */
+  rows: Row<Column>[];
+  faults: Fault[];
+};
+
+type Line = { line: number; cells: string[] };
+
+/** NFC also puts a vowel and its shadda in one order. \p{Cf} holds the invisible direction marks. */
+function clean(cell: string): string {
+  return cell
+    .replace(/\p{Cf}/gu, '')
+    .replace(/\p{Zs}+/gu, ' ')
+    .trim()
+    .normalize('NFC');
+}
+
+function splitLines(file: string, text: string): { lines: Line[]; faults: Fault[] } {
+  const lines: Line[] = [];
+  let line = 1;
+  try {
+    parse(text, {
+      bom: true,
+      delimiter: '\t',
+      relax_column_count: true,
+      relax_quotes: true,
+      on_record: (cells: string[], info) => {
+        lines.push({ line, cells: cells.map(clean) });
+        line = info.lines + 1;
+        return null;
+      },
+    });
+  } catch (error) {
+    if (!(error instanceof CsvError)) {
+      throw error;
+    }
+    return {
+      lines,
+      faults: [{ file, line, cause: 'a cell opens a quotation mark (") and never closes it' }],
+    };
+  }
+  return { lines, faults: [] };
+}
+
+function headerCause(header: string[], columns: readonly string[]): string | undefined {
+  const names = dropRightWhile(header, (name) => !name);
+  if (names.join('\t') === columns.join('\t')) {
+    return undefined;
+  }
+  const found = names.map((name) => `"${name}"`).join(', ') || 'nothing';
+  return `the first row must be the header ${columns.join(', ')}, separated by tabs, but it has ${found}`;
+}
+
+function shapeCause(cells: string[], header: string[]): string | undefined {
+  if (cells.some((cell) => /[\t\n]/.test(cell))) {
+    return 'a cell holds a line break or a tab, or opens a quotation mark (") that a later cell closes';
+  }
+  if (cells.length !== header.length) {
+    return `the row has ${cells.length} cells, but the header has ${header.length} (an empty cell needs its tab)`;
+  }
+  const stray = cells.find((cell, index) => cell && !header[index]);
+  return stray && `"${stray}" stands in a column without a name`;
+}
+
+export function readTable<Column extends string>(file: string, columns: readonly Column[]): Table<Column> {
+  if (!existsSync(file)) {
+    return { file, text: '', rows: [], faults: [{ file, cause: 'the file is missing' }] };
+  }
+  // csv-parse counts a CRLF inside quotes as two lines.
+  const text = readFileSync(file, 'utf8').replace(/\r\n?/g, '\n');
+  const refuse = (line: number, cause: string): Table<Column> => ({
+    file,
+    text,
+    rows: [],
+    faults: [{ file, line, cause }],
+  });
+
+  const undecoded = text.split('\n').findIndex((line) => /[\uFFFD\0]/.test(line));
+  if (undecoded >= 0) {
+    return refuse(undecoded + 1, 'the text is not UTF-8; save the file as tab-separated text in UTF-8');
+  }
+
+  const { lines, faults } = splitLines(file, text);
+  const [header = { line: 1, cells: [] }, ...body] = lines.filter(({ cells }) => cells.some(Boolean));
+  const wrongHeader = headerCause(header.cells, columns);
+  if (wrongHeader) {
+    return refuse(header.line, wrongHeader);
+  }
+
+  const rows: Row<Column>[] = [];
+  for (const { line, cells } of body) {
+    const cause = shapeCause(cells, header.cells);
+    if (cause) {
+      faults.push({ file, line, cause });
+    } else {
+      rows.push({ file, line, cells: zipObject(columns, cells) as Record<Column, string> });
+    }
+  }
+  return { file, text, rows, faults };
+}
+
+/** Runs a rule on each row. The rule lists its causes, with false for each check that passed. */
+export function checkRows<Column extends string>(
+  rows: Row<Column>[],
+  rule: (cells: Record<Column, string>) => (string | false)[],
+): Fault[] {
+  return rows.flatMap((row) => rule(row.cells).flatMap((cause) => (cause ? [faultAt(row, cause)] : [])));
+}

@@ -1,0 +1,82 @@
+// The tables of a course folder: their names, their columns and how they are loaded.
+
+import { existsSync, readdirSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { LANGS } from '@/models/language';
+
+import { readTable, type Row, type Table } from './table';
+
+export const CONTENT_DIR = 'content';
+
+export const COLUMNS = {
+  books: ['book', ...LANGS],
+  lessons: ['book', 'lesson', ...LANGS],
+  entries: ['word_id', 'arabic', 'pos', 'plural', 'present', ...LANGS],
+  verbs: ['verb_id', 'word_id', 'root', ...LANGS, ...LANGS.map((lang) => `note_${lang}` as const)],
+  forms: ['verb_id', 'tense', 'person', 'arabic'],
+  released: ['word_id', 'arabic', 'en'],
+} as const;
+
+type Kind = keyof typeof COLUMNS;
+export type RowOf<K extends Kind> = Row<(typeof COLUMNS)[K][number]>;
+export type TableOf<K extends Kind> = Table<(typeof COLUMNS)[K][number]>;
+export type CellsOf<K extends Kind> = RowOf<K>['cells'];
+
+export type Tables = {
+  dir: string;
+  books: TableOf<'books'>;
+  lessons: TableOf<'lessons'>;
+  /** One table for each file in the books' folders. */
+  entries: TableOf<'entries'>[];
+  verbs: TableOf<'verbs'>;
+  forms: TableOf<'forms'>;
+  released: TableOf<'released'>;
+};
+
+// A lesson saved as .csv or .txt is read too, so that the build can say that it is misnamed.
+// Names that start with a dot or a tilde are the lock files of editors.
+const TABLE_NAME = /^[^.~].*\.(tsv|csv|txt)$/i;
+
+export function lessonFile(dir: string, { book, lesson }: CellsOf<'lessons'>): string {
+  return join(dir, `book-${Number(book)}`, `lesson-${String(Number(lesson)).padStart(2, '0')}.tsv`);
+}
+
+function findLessonFiles(dir: string): string[] {
+  if (!existsSync(dir)) {
+    return [];
+  }
+  return readdirSync(dir, { withFileTypes: true })
+    .filter((folder) => folder.isDirectory() && folder.name.startsWith('book-'))
+    .flatMap(({ name: folder }) =>
+      readdirSync(join(dir, folder))
+        .filter((name) => TABLE_NAME.test(name))
+        .map((name) => join(dir, folder, name)),
+    )
+    .sort();
+}
+
+export function loadEntries(dir: string): TableOf<'entries'>[] {
+  return findLessonFiles(dir).map((file) => readTable(file, COLUMNS.entries));
+}
+
+function loadReleased(dir: string): TableOf<'released'> {
+  const file = join(dir, 'released-ids.tsv');
+  return existsSync(file) ? readTable(file, COLUMNS.released) : { file, text: '', rows: [], faults: [] };
+}
+
+export function loadTables(dir: string): Tables {
+  return {
+    dir,
+    books: readTable(join(dir, 'books.tsv'), COLUMNS.books),
+    lessons: readTable(join(dir, 'lessons.tsv'), COLUMNS.lessons),
+    entries: loadEntries(dir),
+    verbs: readTable(join(dir, 'verbs.tsv'), COLUMNS.verbs),
+    forms: readTable(join(dir, 'conjugation.tsv'), COLUMNS.forms),
+    released: loadReleased(dir),
+  };
+}
+
+export function rowsOf(entries: TableOf<'entries'>[]): RowOf<'entries'>[] {
+  return entries.flatMap((table) => table.rows);
+}

@@ -1,0 +1,24 @@
+// `npm run content:release -- [--from DIR]`: records the ids that ship, with their Arabic and English.
+
+import { basename } from 'node:path';
+import { parseArgs } from 'node:util';
+
+import { checkTables } from './content/check-tables';
+import { runCommand, stopOnFaults } from './content/command';
+import { findBrokenIds, findUnlisted, toReleasedList } from './content/released-ids';
+import { CONTENT_DIR, loadTables, rowsOf } from './content/tables';
+import { writeFiles } from './content/write-files';
+
+runCommand(() => {
+  const { values } = parseArgs({ options: { from: { type: 'string', default: CONTENT_DIR } } });
+  const tables = loadTables(values.from);
+  stopOnFaults(checkTables(tables));
+
+  const { released } = tables;
+  const entries = rowsOf(tables.entries);
+  stopOnFaults(findBrokenIds(released.rows, entries));
+
+  writeFiles(tables.dir, { [basename(released.file)]: toReleasedList(entries) });
+  const added = findUnlisted(released.rows, entries).length;
+  console.log(`Ids in ${released.file}: ${entries.length}, new: ${added}.`);
+});
