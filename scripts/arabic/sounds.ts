@@ -18,7 +18,7 @@ export type ConsonantSound = {
   doubled: boolean;
   endsArticle: boolean;
 };
-export type VowelSound = { kind: 'vowel'; vowel: Vowel; long: boolean };
+export type VowelSound = { kind: 'vowel'; vowel: Vowel; long: boolean; inAllah?: boolean };
 export type Sound = ConsonantSound | VowelSound;
 
 /** In the order of CONSONANTS. */
@@ -81,7 +81,7 @@ function readLetter(letter: Letter, letters: Letter[], start: WordStart): Sound[
   const isLong = next !== undefined && !start.waslAlifs.includes(next) && lengthens(next, letter);
   return [
     { ...consonant(spokenAs), doubled: letter.shadda, endsArticle: letter === start.articleEnd },
-    ...(letter.dagger ? [vowel('a', true)] : []),
+    ...(letter.dagger ? [{ ...vowel('a', true), inAllah: letter.char === 'ل' && letter.shadda }] : []),
     ...(letter.vowel ? [vowel(letter.vowel, isLong)] : []),
     ...(letter.tanwin ? [consonant('n')] : []),
   ];
