@@ -3,7 +3,8 @@
 import { existsSync, readFileSync } from 'node:fs';
 
 import { CsvError, parse } from 'csv-parse/sync';
-import dropRightWhile from 'lodash/dropRightWhile';
+import isEqual from 'lodash/isEqual';
+import sortBy from 'lodash/sortBy';
 import zipObject from 'lodash/zipObject';
 
 import { type Fault, faultAt } from './fault';
@@ -57,8 +58,8 @@ function splitLines(file: string, text: string): { lines: Line[]; faults: Fault[
 }
 
 function headerCause(header: string[], columns: readonly string[]): string | undefined {
-  const names = dropRightWhile(header, (name) => !name);
-  if (names.join('\t') === columns.join('\t')) {
+  const names = header.filter(Boolean);
+  if (isEqual(sortBy(names), sortBy(columns))) {
     return undefined;
   }
   const found = names.map((name) => `"${name}"`).join(', ') || 'nothing';
@@ -68,6 +69,9 @@ function headerCause(header: string[], columns: readonly string[]): string | und
 function shapeCause(cells: string[], header: string[]): string | undefined {
   if (cells.some((cell) => /[\t\n]/.test(cell))) {
     return 'a cell holds a line break or a tab, or opens a quotation mark (") that a later cell closes';
+  }
+  if (cells.some((cell) => /\p{Cc}/u.test(cell))) {
+    return 'a cell holds an invisible control character; type it again';
   }
   if (cells.length !== header.length) {
     return `the row has ${cells.length} cells, but the header has ${header.length} (an empty cell needs its tab)`;
@@ -96,18 +100,19 @@ export function readTable<Column extends string>(file: string, columns: readonly
 
   const { lines, faults } = splitLines(file, text);
   const [header = { line: 1, cells: [] }, ...body] = lines.filter(({ cells }) => cells.some(Boolean));
-  const wrongHeader = headerCause(header.cells, columns);
+  const names = header.cells.map((name) => name.toLowerCase());
+  const wrongHeader = headerCause(names, columns);
   if (wrongHeader) {
     return refuse(header.line, wrongHeader);
   }
 
   const rows: Row<Column>[] = [];
   for (const { line, cells } of body) {
-    const cause = shapeCause(cells, header.cells);
+    const cause = shapeCause(cells, names);
     if (cause) {
       faults.push({ file, line, cause });
     } else {
-      rows.push({ file, line, cells: zipObject(columns, cells) as Record<Column, string> });
+      rows.push({ file, line, cells: zipObject(names, cells) as Record<Column, string> });
     }
   }
   return { file, text, rows, faults };
