@@ -1,0 +1,32 @@
+import { toSounds } from '../arabic/sounds';
+import { toPhones, withRelease } from './phones';
+
+const spell = (words) => words.map((word) => word.map(({ name }) => name).join(' ')).join(' | ');
+
+test.each([
+  ['a lax u before the last consonant', 'بَيْتٌ', 'b a y t ua n'],
+  ['a lax i before the last consonant', 'مِنْ', 'm ia n'],
+  ['a plain final vowel', 'يَكْتُبُ', 'y a k t u b u'],
+  ['a hamza before an opening vowel', 'اِسْمٌ', 'ah i s m ua n'],
+  ['th and dh', 'ثَوْبُ ذِي', '^ a w b u | th ii'],
+  ['doubled consonants', 'بَشَّرَ تَرَأَّسَ رَدَّ', 'b a chh a r a | t a r a ahh a s a | r a dd a'],
+  ['any vowel before an emphatic', 'رَخِيصٌ', 'r a x II S ua n'],
+  ['a after an emphatic, but not i', 'طَارَ صِفْ', 'T AA r a | S ia f'],
+  ['an emphatic rather than a lax vowel', 'اِنْطَلِقْ', 'ah i n T A l I q'],
+  ['vowels around a doubled emphatic', 'حَقَّقَ', 'H A qq A q A'],
+  ['a word joined by wasl', 'فِي الدَّارِ', 'f i | dd aa r i'],
+  ['the dark ā of Allāh', 'اللّٰهُ', 'ah a ll AA h u'],
+  ['the dark ā of Allāh after u', 'عَبْدُ اللّٰهِ', 'E a b d u | ll AA h i'],
+  ['the light ā of Allāh after i', 'بِسْمِ اللّٰهِ لِلّٰهِ', 'b i s m i | ll aa h i | l i ll aa h i'],
+  ['a light ā in a word that only sounds alike', 'وَلَّاهُ', 'w a ll aa h u'],
+])('%s', (_rule, arabic, phones) => {
+  expect(spell(toPhones(toSounds(arabic)))).toBe(phones);
+});
+
+test.each([
+  ['قَدْ', 'q A d i'],
+  ['اُكْتُبْ', 'ah u k t ua b i'],
+  ['قَدْ كَتَبَتْ', 'q A d | k a t a b a t'],
+])('only a voiced stop at the very end is released: %s', (arabic, phones) => {
+  expect(spell(withRelease(toPhones(toSounds(arabic))))).toBe(phones);
+});
