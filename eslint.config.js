@@ -2,7 +2,18 @@ const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const globals = require('globals');
 
-const ROLES_FROM_THE_TOP = ['app', 'components', 'hooks', 'context', 'storage', 'audio', 'course', 'i18n', 'styles', 'models'];
+const ROLES_FROM_THE_TOP = [
+  'app',
+  'components',
+  'hooks',
+  'context',
+  'storage',
+  'audio',
+  'course',
+  'i18n',
+  'styles',
+  'models',
+];
 
 const importsRunDownwards = ROLES_FROM_THE_TOP.slice(1).map((role, index) => ({
   files: [`src/${role}/**`],
@@ -11,13 +22,20 @@ const importsRunDownwards = ROLES_FROM_THE_TOP.slice(1).map((role, index) => ({
     'no-restricted-imports': [
       'error',
       {
-        paths: [{ name: 'lodash', message: "Import one function, as 'lodash/shuffle': Metro bundles the whole index." }],
+        paths: [
+          {
+            name: 'lodash',
+            message: "Import one function, as 'lodash/shuffle': Metro bundles the whole index.",
+          },
+        ],
         patterns: [
           {
             group: ROLES_FROM_THE_TOP.slice(0, index + 1).map((above) => `@/${above}/*`),
             message: 'Imports run downwards only.',
           },
-          ...(role === 'models' ? [{ regex: '^@?(react|expo)', message: 'Rules are free of React and Expo.' }] : []),
+          ...(role === 'models'
+            ? [{ regex: '^@?(react|expo)', message: 'Rules are free of React and Expo.' }]
+            : []),
         ],
       },
     ],
@@ -25,7 +43,10 @@ const importsRunDownwards = ROLES_FROM_THE_TOP.slice(1).map((role, index) => ({
 }));
 
 const bannedClass = (pattern, message) =>
-  ['Literal[value', 'TemplateElement[value.raw'].map((node) => ({ selector: `${node}=${pattern}]`, message }));
+  ['Literal[value', 'TemplateElement[value.raw'].map((node) => ({
+    selector: `${node}=${pattern}]`,
+    message,
+  }));
 
 module.exports = defineConfig([
   { ignores: ['dist', 'dist-native', '.expo', 'test-results', 'android', 'ios', 'assets/content'] },
@@ -40,9 +61,18 @@ module.exports = defineConfig([
     rules: {
       'no-restricted-syntax': [
         'error',
-        ...bannedClass('/(^| )leading-/', 'Phones miscompute leading-* classes. Set lineHeight through style.'),
-        ...bannedClass('/(^| )(uppercase|capitalize|small-caps)( |$)/', 'Changing case turns Turkish i into I.'),
-        { selector: 'Identifier[name=/^to(Locale)?UpperCase$/]', message: 'Changing case turns Turkish i into I.' },
+        ...bannedClass(
+          '/(^| )leading-/',
+          'Phones miscompute leading-* classes. Set lineHeight through style.',
+        ),
+        ...bannedClass(
+          '/(^| )(uppercase|capitalize|small-caps)( |$)/',
+          'Changing case turns Turkish i into I.',
+        ),
+        {
+          selector: 'Identifier[name=/^to(Locale)?UpperCase$/]',
+          message: 'Changing case turns Turkish i into I.',
+        },
       ],
     },
   },
