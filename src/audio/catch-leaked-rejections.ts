@@ -1,0 +1,3 @@
+// Only the browser's player leaks rejections.
+
+export function catchLeakedRejections(): void {}
