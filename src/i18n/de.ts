@@ -1,0 +1,184 @@
+// The German menus.
+
+import type { Menus } from './en';
+import { counted } from './plural';
+
+export const de: Menus = {
+  appName: 'Arabisch-Vokabeln',
+  chooseLanguage: 'Wähle deine Sprache',
+  home: 'Start',
+  back: 'Zurück',
+  cancel: 'Abbrechen',
+  done: 'Fertig',
+  next: 'Weiter',
+  previous: 'Vorheriges',
+  loading: 'Wird geladen',
+
+  words: (count) => counted(count, 'Wort', 'Wörter'),
+  lessons: (count) => counted(count, 'Lektion', 'Lektionen'),
+  questions: (count) => counted(count, 'Frage', 'Fragen'),
+  lesson: (number) => `Lektion ${number}`,
+  placeOf: (place, size) => `${place} von ${size}`,
+  knownOf: (known, total) => `${known} von ${counted(total, 'Wort', 'Wörtern')} gelernt`,
+  reviewLesson: 'Wiederholung: keine neuen Wörter',
+  reviewHint:
+    'Diese Lektion wiederholt frühere Wörter. Wähle deren Lektionen unter „Quiz erstellen“, um sie zu üben.',
+
+  word: {
+    known: 'Gelernt',
+    favorite: 'Favorit',
+    marked: 'Markiert',
+    listen: 'Anhören',
+    slowly: 'Langsam',
+    forms: 'Formen',
+    plural: 'Plural',
+    taughtIn: 'Eingeführt in',
+    pos: { noun: 'Substantiv', verb: 'Verb', particle: 'Partikel', adjective: 'Adjektiv', phrase: 'Wendung' },
+  },
+
+  list: {
+    playAll: 'Alle abspielen',
+    stop: 'Stopp',
+    hideTranslations: 'Deutsch verbergen',
+    showTranslations: 'Deutsch anzeigen',
+    tapToReveal: 'Zum Aufdecken tippen',
+    sort: 'Sortierung',
+    orders: { lesson: 'Nach Lektion', date: 'Nach Datum' },
+    remove: 'Aus den schwierigen Wörtern entfernen',
+    empty: {
+      favorites: 'Noch keine Wörter – tippe bei einem Wort auf den Stern.',
+      marked: 'Noch keine Wörter – tippe bei einem Wort auf die Flagge.',
+      difficult: 'Noch keine Wörter – was du zweimal falsch beantwortest, erscheint hier.',
+    },
+  },
+
+  sources: {
+    lessons: 'Lektionen',
+    marked: 'Markierte Wörter',
+    favorites: 'Favoriten',
+    difficult: 'Schwierige Wörter',
+  },
+  directions: { ar2tr: 'Arabisch → Deutsch', tr2ar: 'Deutsch → Arabisch', audio2tr: 'Hören → Deutsch' },
+
+  builder: {
+    title: 'Quiz erstellen',
+    source: 'Wörter',
+    choose: 'Auswählen',
+    direction: 'Richtung',
+    count: 'Fragen',
+    fewer: 'Weniger Fragen',
+    more: 'Mehr Fragen',
+    all: (count) => `Alle ${count}`,
+    start: 'Starten',
+  },
+
+  quiz: {
+    title: 'Quiz',
+    thisLesson: 'Lektion abfragen',
+    marked: 'Markierte Wörter abfragen',
+    tooFewWords: 'Mindestens 4 Wörter nötig',
+    retry: 'Zweiter Versuch',
+    correct: 'Richtig',
+    correctAnswer: 'Richtige Antwort',
+    wrong: 'Falsch',
+    exit: 'Quiz beenden',
+    exitTitle: 'Quiz beenden?',
+    pause: 'Pause',
+    pauseTitle: 'Quiz pausiert',
+    resume: 'Fortsetzen',
+    exitDiscards: 'Wenn du das Quiz beendest, werden seine Antworten verworfen. Sterne und Flaggen bleiben.',
+    exitKeeps: 'Alle Fragen sind beantwortet. Wenn du das Quiz beendest, siehst du dein Ergebnis.',
+  },
+
+  result: {
+    title: 'Ergebnis',
+    score: 'Punkte',
+    missed: 'Fehler',
+    noneMissed: 'Kein Fehler. Gut gemacht!',
+    repeatMissed: 'Fehler wiederholen',
+    tagAll: { favorite: 'Alle Fehler favorisieren', marked: 'Alle Fehler markieren' },
+    allTagged: { favorite: 'Alle in den Favoriten', marked: 'Alle markiert' },
+    nowKnown: (count) => `Du kannst jetzt ${count} dieser markierten Wörter.`,
+    unmark: (count) => `${counted(count, 'Markierung', 'Markierungen')} entfernen`,
+    unmarked: (count) => `${counted(count, 'Markierung', 'Markierungen')} entfernt.`,
+    undo: 'Rückgängig',
+  },
+
+  cards: {
+    title: 'Karteikarten',
+    flip: 'Umdrehen',
+    again: 'Nochmal',
+    knewIt: 'Gewusst',
+    left: (count) => `Noch ${counted(count, 'Karte', 'Karten')}`,
+    hint: 'Wische nach rechts für „Gewusst“, nach links für „Nochmal“.',
+  },
+
+  conjugation: {
+    title: 'Konjugation',
+    verb: 'Verb',
+    tense: 'Zeitform',
+    root: 'Wurzelbuchstaben',
+    tenses: { past: 'Vergangenheit', present: 'Gegenwart' },
+    persons: {
+      '3ms': 'er',
+      '3md': 'sie beide (m.)',
+      '3mp': 'sie (m. Pl.)',
+      '3fs': 'sie (f. Sg.)',
+      '3fd': 'sie beide (f.)',
+      '3fp': 'sie (f. Pl.)',
+      '2ms': 'du (m.)',
+      '2md': 'ihr beide (m.)',
+      '2mp': 'ihr (m.)',
+      '2fs': 'du (f.)',
+      '2fd': 'ihr beide (f.)',
+      '2fp': 'ihr (f.)',
+      '1s': 'ich',
+      '1p': 'wir',
+    },
+  },
+
+  settings: {
+    title: 'Einstellungen',
+    language: 'Sprache',
+    theme: 'Darstellung',
+    themes: { system: 'System', light: 'Hell', dark: 'Dunkel' },
+    autoplay: 'Ton automatisch abspielen',
+    data: 'Deine Daten',
+    resetProgress: 'Fortschritt zurücksetzen',
+    resetProgressWarning:
+      'Gelernte und schwierige Wörter sowie der Quizverlauf werden gelöscht. Favoriten und Markierungen bleiben.',
+    clearTags: 'Favoriten und Markierungen löschen',
+    clearTagsWarning: 'Alle Sterne und Flaggen werden entfernt. Dein Fortschritt bleibt.',
+    about: 'Über die App',
+  },
+
+  about: {
+    independence:
+      'Diese App vermittelt den Wortschatz des Medina-Arabischkurses. Sie ist unabhängig und steht in keiner Verbindung zu dessen Autor oder Verlagen.',
+    content:
+      'Einträge und Übersetzungen stammen von einem KI-Modell und wurden von keiner Lehrkraft geprüft. Die Stimme ist synthetisch.',
+    privacy:
+      'Die App funktioniert offline und sammelt keine Daten. Dein Fortschritt liegt auf diesem Gerät und wird beim Deinstallieren gelöscht.',
+    voice: 'Stimme',
+    recordings: 'Trainiert mit',
+    font: 'Arabische Schriftart',
+    wordLists: 'Wörter je Lektion, nach Listen von',
+    dictionaries: 'Abgeglichen mit',
+  },
+
+  notices: {
+    audioUnavailable: 'Audio nicht verfügbar',
+    saveFailed:
+      'Speichern fehlgeschlagen. Gib Speicherplatz frei; bei der nächsten Änderung folgt ein neuer Versuch.',
+    newerSave:
+      'Dein Fortschritt stammt aus einer neueren Version. Aktualisiere die App; bis dahin wird nichts gespeichert.',
+    progressReset: 'Fortschritt zurückgesetzt',
+    tagsCleared: 'Favoriten und Markierungen gelöscht',
+  },
+
+  crash: {
+    title: 'Etwas ist schiefgelaufen',
+    body: 'Dein Fortschritt bleibt erhalten.',
+    home: 'Zur Startseite',
+  },
+};

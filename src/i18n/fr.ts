@@ -1,0 +1,180 @@
+// The French menus.
+
+import type { Menus } from './en';
+import { frenchForm } from './plural';
+
+export const fr: Menus = {
+  appName: 'Vocabulaire arabe',
+  chooseLanguage: 'Choisissez votre langue',
+  home: 'Accueil',
+  back: 'Retour',
+  cancel: 'Annuler',
+  done: 'Terminé',
+  next: 'Suivant',
+  previous: 'Précédent',
+  loading: 'Chargement',
+
+  words: (count) => `${count} ${frenchForm(count, 'mot', 'mots')}`,
+  lessons: (count) => `${count} ${frenchForm(count, 'leçon', 'leçons')}`,
+  questions: (count) => `${count} ${frenchForm(count, 'question', 'questions')}`,
+  lesson: (number) => `Leçon ${number}`,
+  placeOf: (place, size) => `${place} sur ${size}`,
+  knownOf: (known, total) => `${known} ${frenchForm(known, 'mot acquis', 'mots acquis')} sur ${total}`,
+  reviewLesson: 'Révision\u00a0: aucun mot nouveau',
+  reviewHint:
+    'Cette leçon reprend des mots déjà vus. Choisissez leurs leçons dans «\u00a0Créer un quiz\u00a0» pour les travailler.',
+
+  word: {
+    known: 'Acquis',
+    favorite: 'Favori',
+    marked: 'Marqué',
+    listen: 'Écouter',
+    slowly: 'Lentement',
+    forms: 'Formes',
+    plural: 'Pluriel',
+    taughtIn: 'Vu dans',
+    pos: { noun: 'Nom', verb: 'Verbe', particle: 'Particule', adjective: 'Adjectif', phrase: 'Expression' },
+  },
+
+  list: {
+    playAll: 'Tout écouter',
+    stop: 'Arrêter',
+    hideTranslations: 'Masquer le français',
+    showTranslations: 'Afficher le français',
+    tapToReveal: 'Touchez pour afficher',
+    sort: 'Tri',
+    orders: { lesson: 'Par leçon', date: 'Par date d’ajout' },
+    remove: 'Retirer des mots difficiles',
+    empty: {
+      favorites: 'Aucun mot pour l’instant — touchez l’étoile d’un mot.',
+      marked: 'Aucun mot pour l’instant — touchez le drapeau d’un mot.',
+      difficult: 'Aucun mot pour l’instant — les mots manqués deux fois apparaissent ici.',
+    },
+  },
+
+  sources: { lessons: 'Leçons', marked: 'Mots marqués', favorites: 'Favoris', difficult: 'Mots difficiles' },
+  directions: { ar2tr: 'Arabe → français', tr2ar: 'Français → arabe', audio2tr: 'Audio → français' },
+
+  builder: {
+    title: 'Créer un quiz',
+    source: 'Mots',
+    choose: 'Choisir',
+    direction: 'Sens de traduction',
+    count: 'Questions',
+    fewer: 'Moins de questions',
+    more: 'Plus de questions',
+    all: (count) => `Toutes (${count})`,
+    start: 'Commencer',
+  },
+
+  quiz: {
+    title: 'Quiz',
+    thisLesson: 'Quiz de la leçon',
+    marked: 'Quiz des mots marqués',
+    tooFewWords: 'Il faut au moins 4 mots',
+    retry: 'Second essai',
+    correct: 'Correct',
+    correctAnswer: 'Bonne réponse',
+    wrong: 'Faux',
+    exit: 'Quitter le quiz',
+    exitTitle: 'Quitter le quiz\u00a0?',
+    pause: 'Pause',
+    pauseTitle: 'Quiz en pause',
+    resume: 'Reprendre',
+    exitDiscards:
+      'Si vous quittez, les réponses de ce quiz seront effacées. Les étoiles et les drapeaux restent.',
+    exitKeeps: 'Vous avez répondu à toutes les questions. Si vous quittez, vous verrez votre résultat.',
+  },
+
+  result: {
+    title: 'Résultat',
+    score: 'Score',
+    missed: 'Mots manqués',
+    noneMissed: 'Aucune erreur. Bravo\u00a0!',
+    repeatMissed: 'Revoir les erreurs',
+    tagAll: { favorite: 'Ajouter les mots manqués aux favoris', marked: 'Marquer les mots manqués' },
+    allTagged: { favorite: 'Tous en favoris', marked: 'Tous marqués' },
+    nowKnown: (count) => `Vous connaissez maintenant ${count} de ces mots marqués.`,
+    unmark: (count) => `Retirer ${count} ${frenchForm(count, 'marque', 'marques')}`,
+    unmarked: (count) => `${count} ${frenchForm(count, 'marque retirée', 'marques retirées')}.`,
+    undo: 'Annuler',
+  },
+
+  cards: {
+    title: 'Cartes',
+    flip: 'Retourner',
+    again: 'À revoir',
+    knewIt: 'Je savais',
+    left: (count) => `${count} ${frenchForm(count, 'carte restante', 'cartes restantes')}`,
+    hint: 'Glissez à droite si vous saviez, à gauche pour revoir.',
+  },
+
+  conjugation: {
+    title: 'Conjugaison',
+    verb: 'Verbe',
+    tense: 'Temps',
+    root: 'Lettres de la racine',
+    tenses: { past: 'Passé', present: 'Présent' },
+    persons: {
+      '3ms': 'il',
+      '3md': 'eux deux',
+      '3mp': 'ils',
+      '3fs': 'elle',
+      '3fd': 'elles deux',
+      '3fp': 'elles',
+      '2ms': 'tu (m.)',
+      '2md': 'vous deux (m.)',
+      '2mp': 'vous (m.)',
+      '2fs': 'tu (f.)',
+      '2fd': 'vous deux (f.)',
+      '2fp': 'vous (f.)',
+      '1s': 'je',
+      '1p': 'nous',
+    },
+  },
+
+  settings: {
+    title: 'Réglages',
+    language: 'Langue',
+    theme: 'Thème',
+    themes: { system: 'Système', light: 'Clair', dark: 'Sombre' },
+    autoplay: 'Lecture audio automatique',
+    data: 'Vos données',
+    resetProgress: 'Réinitialiser la progression',
+    resetProgressWarning:
+      'Les mots acquis, les mots difficiles et l’historique des quiz seront effacés. Les favoris et les marques restent.',
+    clearTags: 'Effacer les favoris et les marques',
+    clearTagsWarning: 'Toutes les étoiles et tous les drapeaux seront retirés. Votre progression reste.',
+    about: 'À propos',
+  },
+
+  about: {
+    independence:
+      'Cette application enseigne le vocabulaire des Tomes de Médine. Elle est indépendante et n’a aucun lien avec leur auteur ni leurs éditeurs.',
+    content:
+      'Les entrées et les traductions sont rédigées par un modèle d’IA et n’ont pas été vérifiées par un enseignant. La voix est synthétique.',
+    privacy:
+      'L’application fonctionne hors ligne et ne collecte rien. Votre progression est enregistrée sur cet appareil et disparaît si vous désinstallez l’application.',
+    voice: 'Voix',
+    recordings: 'Entraînée sur',
+    font: 'Police arabe',
+    wordLists: 'Mots par leçon, d’après les listes de',
+    dictionaries: 'Dictionnaires de contrôle',
+  },
+
+  notices: {
+    audioUnavailable: 'Audio indisponible',
+    saveFailed:
+      'Enregistrement impossible. Libérez de l’espace\u00a0; un nouvel essai aura lieu au prochain changement.',
+    newerSave:
+      'Votre progression vient d’une version plus récente. Mettez l’application à jour\u00a0; d’ici là, rien n’est enregistré.',
+    progressReset: 'Progression réinitialisée',
+    tagsCleared: 'Favoris et marques effacés',
+  },
+
+  crash: {
+    title: 'Un problème est survenu',
+    body: 'Votre progression est intacte.',
+    home: 'Retour à l’accueil',
+  },
+};

@@ -1,0 +1,184 @@
+// The Indonesian menus.
+
+import type { Menus } from './en';
+
+export const id: Menus = {
+  appName: 'Kosakata Bahasa Arab',
+  chooseLanguage: 'Pilih bahasa Anda',
+  home: 'Beranda',
+  back: 'Kembali',
+  cancel: 'Batal',
+  done: 'Selesai',
+  next: 'Berikutnya',
+  previous: 'Sebelumnya',
+  loading: 'Memuat',
+
+  words: (count) => `${count} kata`,
+  lessons: (count) => `${count} pelajaran`,
+  questions: (count) => `${count} soal`,
+  lesson: (number) => `Pelajaran ${number}`,
+  placeOf: (place, size) => `${place} dari ${size}`,
+  knownOf: (known, total) => `${known} dari ${total} kata dikuasai`,
+  reviewLesson: 'Pengulangan: tidak ada kata baru',
+  reviewHint:
+    'Pelajaran ini mengulang kata-kata sebelumnya. Pilih pelajarannya di “Buat kuis” untuk berlatih.',
+
+  word: {
+    known: 'Dikuasai',
+    favorite: 'Favorit',
+    marked: 'Ditandai',
+    listen: 'Dengarkan',
+    slowly: 'Perlahan',
+    forms: 'Bentuk',
+    plural: 'Jamak',
+    taughtIn: 'Diajarkan di',
+    pos: {
+      noun: 'Kata benda',
+      verb: 'Kata kerja',
+      particle: 'Kata tugas',
+      adjective: 'Kata sifat',
+      phrase: 'Ungkapan',
+    },
+  },
+
+  list: {
+    playAll: 'Putar semua',
+    stop: 'Berhenti',
+    hideTranslations: 'Sembunyikan arti',
+    showTranslations: 'Tampilkan arti',
+    tapToReveal: 'Ketuk untuk melihat',
+    sort: 'Urutan',
+    orders: { lesson: 'Urut pelajaran', date: 'Urut tanggal' },
+    remove: 'Hapus dari kata sulit',
+    empty: {
+      favorites: 'Belum ada kata — ketuk bintang pada kata mana pun.',
+      marked: 'Belum ada kata — ketuk bendera pada kata mana pun.',
+      difficult: 'Belum ada kata — kata yang dua kali salah dijawab muncul di sini.',
+    },
+  },
+
+  sources: {
+    lessons: 'Pelajaran',
+    marked: 'Kata yang ditandai',
+    favorites: 'Favorit',
+    difficult: 'Kata sulit',
+  },
+  directions: { ar2tr: 'Arab → Indonesia', tr2ar: 'Indonesia → Arab', audio2tr: 'Audio → Indonesia' },
+
+  builder: {
+    title: 'Buat kuis',
+    source: 'Kata',
+    choose: 'Pilih',
+    direction: 'Arah',
+    count: 'Jumlah soal',
+    fewer: 'Kurangi soal',
+    more: 'Tambah soal',
+    all: (count) => `Semua ${count}`,
+    start: 'Mulai',
+  },
+
+  quiz: {
+    title: 'Kuis',
+    thisLesson: 'Kuis pelajaran ini',
+    marked: 'Kuis kata yang ditandai',
+    tooFewWords: 'Perlu minimal 4 kata',
+    retry: 'Percobaan kedua',
+    correct: 'Benar',
+    correctAnswer: 'Jawaban benar',
+    wrong: 'Salah',
+    exit: 'Keluar dari kuis',
+    exitTitle: 'Keluar dari kuis?',
+    pause: 'Jeda',
+    pauseTitle: 'Kuis dijeda',
+    resume: 'Lanjutkan',
+    exitDiscards: 'Jika Anda keluar, jawaban kuis ini tidak disimpan. Bintang dan bendera tetap ada.',
+    exitKeeps: 'Semua soal sudah dijawab. Jika Anda keluar, hasilnya ditampilkan.',
+  },
+
+  result: {
+    title: 'Hasil',
+    score: 'Skor',
+    missed: 'Yang salah',
+    noneMissed: 'Tidak ada yang salah. Bagus!',
+    repeatMissed: 'Ulangi yang salah',
+    tagAll: { favorite: 'Favoritkan semua yang salah', marked: 'Tandai semua yang salah' },
+    allTagged: { favorite: 'Semua sudah difavoritkan', marked: 'Semua sudah ditandai' },
+    nowKnown: (count) => `Anda kini menguasai ${count} dari kata yang ditandai ini.`,
+    unmark: (count) => `Hapus tanda pada ${count} kata`,
+    unmarked: (count) => `Tanda pada ${count} kata dihapus.`,
+    undo: 'Urungkan',
+  },
+
+  cards: {
+    title: 'Kartu kata',
+    flip: 'Balik kartu',
+    again: 'Ulangi',
+    knewIt: 'Saya tahu',
+    left: (count) => `Sisa ${count} kartu`,
+    hint: 'Geser ke kanan jika tahu, ke kiri untuk mengulang.',
+  },
+
+  conjugation: {
+    title: 'Konjugasi',
+    verb: 'Kata kerja',
+    tense: 'Kala',
+    root: 'Huruf akar',
+    tenses: { past: 'Lampau (madhi)', present: 'Kini (mudhari)' },
+    persons: {
+      '3ms': 'dia (lk.)',
+      '3md': 'mereka berdua (lk.)',
+      '3mp': 'mereka (lk.)',
+      '3fs': 'dia (pr.)',
+      '3fd': 'mereka berdua (pr.)',
+      '3fp': 'mereka (pr.)',
+      '2ms': 'kamu (lk.)',
+      '2md': 'kalian berdua (lk.)',
+      '2mp': 'kalian (lk.)',
+      '2fs': 'kamu (pr.)',
+      '2fd': 'kalian berdua (pr.)',
+      '2fp': 'kalian (pr.)',
+      '1s': 'saya',
+      '1p': 'kami, kita',
+    },
+  },
+
+  settings: {
+    title: 'Pengaturan',
+    language: 'Bahasa',
+    theme: 'Tema',
+    themes: { system: 'Sistem', light: 'Terang', dark: 'Gelap' },
+    autoplay: 'Putar audio otomatis',
+    data: 'Data Anda',
+    resetProgress: 'Atur ulang kemajuan',
+    resetProgressWarning:
+      'Kata yang dikuasai, kata sulit, dan riwayat kuis dihapus. Favorit dan tanda tetap ada.',
+    clearTags: 'Hapus favorit dan tanda',
+    clearTagsWarning: 'Semua bintang dan bendera dihapus. Kemajuan Anda tetap ada.',
+    about: 'Tentang',
+  },
+
+  about: {
+    independence:
+      'Aplikasi ini mengajarkan kosakata kitab Durusul Lughah (Madinah). Aplikasi ini independen dan tidak terkait dengan penulis maupun penerbitnya.',
+    content: 'Entri dan terjemahan ditulis oleh model AI dan belum diperiksa oleh guru. Suaranya sintetis.',
+    privacy:
+      'Aplikasi ini bekerja tanpa internet dan tidak mengumpulkan data. Kemajuan Anda disimpan di perangkat ini dan terhapus jika aplikasi dicopot.',
+    voice: 'Suara',
+    recordings: 'Dilatih dengan',
+    font: 'Fon Arab',
+    wordLists: 'Kata per pelajaran, dari daftar',
+    dictionaries: 'Dicocokkan dengan',
+  },
+
+  notices: {
+    audioUnavailable: 'Audio tidak tersedia',
+    saveFailed:
+      'Gagal menyimpan. Kosongkan sebagian ruang penyimpanan; aplikasi mencoba lagi pada perubahan berikutnya.',
+    newerSave:
+      'Kemajuan Anda disimpan oleh versi yang lebih baru. Perbarui aplikasi; sampai saat itu tidak ada yang disimpan.',
+    progressReset: 'Kemajuan diatur ulang',
+    tagsCleared: 'Favorit dan tanda dihapus',
+  },
+
+  crash: { title: 'Terjadi kesalahan', body: 'Kemajuan Anda aman.', home: 'Kembali ke Beranda' },
+};

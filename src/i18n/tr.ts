@@ -1,0 +1,178 @@
+// The Turkish menus.
+
+import type { Menus } from './en';
+
+export const tr: Menus = {
+  appName: 'Arapça Kelimeler',
+  chooseLanguage: 'Dilini seç',
+  home: 'Ana sayfa',
+  back: 'Geri',
+  cancel: 'Vazgeç',
+  done: 'Bitti',
+  next: 'Sonraki',
+  previous: 'Önceki',
+  loading: 'Yükleniyor',
+
+  words: (count) => `${count} kelime`,
+  lessons: (count) => `${count} ders`,
+  questions: (count) => `${count} soru`,
+  lesson: (number) => `${number}. Ders`,
+  placeOf: (place, size) => `${place} / ${size}`,
+  knownOf: (known, total) => `${known} / ${total} kelime öğrenildi`,
+  reviewLesson: 'Tekrar: yeni kelime yok',
+  reviewHint:
+    'Bu ders önceki kelimeleri tekrar eder. Çalışmak için “Test oluştur” bölümünden o dersleri seç.',
+
+  word: {
+    known: 'Öğrenildi',
+    favorite: 'Favori',
+    marked: 'İşaretli',
+    listen: 'Dinle',
+    slowly: 'Yavaş',
+    forms: 'Biçimler',
+    plural: 'Çoğul',
+    taughtIn: 'Geçtiği ders',
+    pos: { noun: 'İsim', verb: 'Fiil', particle: 'Edat', adjective: 'Sıfat', phrase: 'İfade' },
+  },
+
+  list: {
+    playAll: 'Tümünü dinle',
+    stop: 'Durdur',
+    hideTranslations: 'Çevirileri gizle',
+    showTranslations: 'Çevirileri göster',
+    tapToReveal: 'Görmek için dokun',
+    sort: 'Sıralama',
+    orders: { lesson: 'Derse göre', date: 'Eklenme tarihine göre' },
+    remove: 'Zor kelimelerden çıkar',
+    empty: {
+      favorites: 'Henüz kelime yok — bir kelimenin yıldızına dokun.',
+      marked: 'Henüz kelime yok — bir kelimenin bayrağına dokun.',
+      difficult: 'Henüz kelime yok — iki kez bilemediğin kelimeler burada görünür.',
+    },
+  },
+
+  sources: {
+    lessons: 'Dersler',
+    marked: 'İşaretli kelimeler',
+    favorites: 'Favoriler',
+    difficult: 'Zor kelimeler',
+  },
+  directions: { ar2tr: 'Arapça → Türkçe', tr2ar: 'Türkçe → Arapça', audio2tr: 'Ses → Türkçe' },
+
+  builder: {
+    title: 'Test oluştur',
+    source: 'Kelimeler',
+    choose: 'Seç',
+    direction: 'Yön',
+    count: 'Soru sayısı',
+    fewer: 'Daha az soru',
+    more: 'Daha çok soru',
+    all: (count) => `Tümü (${count})`,
+    start: 'Başla',
+  },
+
+  quiz: {
+    title: 'Test',
+    thisLesson: 'Dersin testini çöz',
+    marked: 'İşaretli kelimelerle test çöz',
+    tooFewWords: 'En az 4 kelime gerekli',
+    retry: 'İkinci deneme',
+    correct: 'Doğru',
+    correctAnswer: 'Doğru cevap',
+    wrong: 'Yanlış',
+    exit: 'Testten çık',
+    exitTitle: 'Testten çıkılsın mı?',
+    pause: 'Duraklat',
+    pauseTitle: 'Test duraklatıldı',
+    resume: 'Devam et',
+    exitDiscards: 'Çıkarsan bu testteki cevapların silinir. Yıldızlar ve bayraklar kalır.',
+    exitKeeps: 'Bütün sorular cevaplandı. Çıkarsan sonucunu görürsün.',
+  },
+
+  result: {
+    title: 'Sonuç',
+    score: 'Puan',
+    missed: 'Yanlışlar',
+    noneMissed: 'Hiç yanlış yok. Tebrikler!',
+    repeatMissed: 'Yanlışları tekrarla',
+    tagAll: { favorite: 'Tüm yanlışları favorilere ekle', marked: 'Tüm yanlışları işaretle' },
+    allTagged: { favorite: 'Tümü favorilerde', marked: 'Tümü işaretli' },
+    nowKnown: (count) => `Bu işaretli kelimelerden ${count} tanesini artık biliyorsun.`,
+    unmark: (count) => `${count} kelimenin işaretini kaldır`,
+    unmarked: (count) => `${count} kelimenin işareti kaldırıldı.`,
+    undo: 'Geri al',
+  },
+
+  cards: {
+    title: 'Kelime kartları',
+    flip: 'Kartı çevir',
+    again: 'Tekrar',
+    knewIt: 'Bildim',
+    left: (count) => `${count} kart kaldı`,
+    hint: 'Bildiysen sağa, tekrar görmek için sola kaydır.',
+  },
+
+  conjugation: {
+    title: 'Fiil çekimi',
+    verb: 'Fiil',
+    tense: 'Zaman',
+    root: 'Kök harfleri',
+    tenses: { past: 'Geçmiş (mazi)', present: 'Şimdiki (muzari)' },
+    persons: {
+      '3ms': 'o (eril)',
+      '3md': 'o ikisi (eril)',
+      '3mp': 'onlar (eril)',
+      '3fs': 'o (dişil)',
+      '3fd': 'o ikisi (dişil)',
+      '3fp': 'onlar (dişil)',
+      '2ms': 'sen (eril)',
+      '2md': 'siz ikiniz (eril)',
+      '2mp': 'siz (eril)',
+      '2fs': 'sen (dişil)',
+      '2fd': 'siz ikiniz (dişil)',
+      '2fp': 'siz (dişil)',
+      '1s': 'ben',
+      '1p': 'biz',
+    },
+  },
+
+  settings: {
+    title: 'Ayarlar',
+    language: 'Dil',
+    theme: 'Tema',
+    themes: { system: 'Sistem', light: 'Açık', dark: 'Koyu' },
+    autoplay: 'Sesi otomatik çal',
+    data: 'Verilerin',
+    resetProgress: 'İlerlemeyi sıfırla',
+    resetProgressWarning:
+      'Öğrenilen kelimeler, zor kelimeler ve test geçmişi silinir. Favoriler ve işaretler kalır.',
+    clearTags: 'Favorileri ve işaretleri temizle',
+    clearTagsWarning: 'Bütün yıldızlar ve bayraklar kaldırılır. İlerlemen kalır.',
+    about: 'Hakkında',
+  },
+
+  about: {
+    independence:
+      'Bu uygulama Medine Arapça kursunun kelimelerini öğretir. Bağımsızdır; kursun yazarı veya yayıncılarıyla bir bağı yoktur.',
+    content:
+      'Kelimeler ve çeviriler bir yapay zekâ modeli tarafından yazılmıştır ve bir öğretmen tarafından kontrol edilmemiştir. Seslendirme yapaydır.',
+    privacy:
+      'Uygulama çevrimdışı çalışır ve hiçbir veri toplamaz. İlerlemen bu cihazda saklanır ve uygulamayı kaldırırsan silinir.',
+    voice: 'Ses',
+    recordings: 'Eğitim verisi',
+    font: 'Arapça yazı tipi',
+    wordLists: 'Derslere göre kelime listeleri',
+    dictionaries: 'Karşılaştırılan sözlükler',
+  },
+
+  notices: {
+    audioUnavailable: 'Ses kullanılamıyor',
+    saveFailed: 'Kaydedilemedi. Depolamada yer aç; bir sonraki değişiklikte yeniden denenecek.',
+    newerSave:
+      'İlerlemen daha yeni bir sürümle kaydedilmiş. Uygulamayı güncelle; o zamana kadar hiçbir şey kaydedilmez.',
+    progressReset: 'İlerleme sıfırlandı',
+    tagsCleared: 'Favoriler ve işaretler temizlendi',
+  },
+
+  crash: { title: 'Bir sorun oluştu', body: 'İlerlemen güvende.', home: 'Ana sayfaya dön' },
+};
