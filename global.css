@@ -1,0 +1,11 @@
+@import 'tailwindcss/theme.css' layer(theme);
+@import 'tailwindcss/utilities.css' source('./src');
+@import 'nativewind/theme';
+@plugin './tailwind-palette.js';
+
+/* In px, because 1rem is 14 on phones and 16 on the web. */
+@theme {
+  --spacing: 4px;
+  --radius-card: 10px;
+  --container-page: 640px;
+}

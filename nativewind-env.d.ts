@@ -1,0 +1,2 @@
+/// <reference types="react-native-css/types" />
+/// <reference types="expo/types" />
