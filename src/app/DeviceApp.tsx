@@ -1,0 +1,42 @@
+// The app on a real device: its files, its audio and the bundled course.
+
+import { NotoNaskhArabic_400Regular } from '@expo-google-fonts/noto-naskh-arabic/400Regular';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import once from 'lodash/once';
+import { useEffect, type ReactElement } from 'react';
+
+import { catchLeakedRejections } from '@/audio/catch-leaked-rejections';
+import { createExpoPlayer } from '@/audio/expo-player';
+import { ICON_FONTS } from '@/components/ui/Icon';
+import { createServices } from '@/context/services';
+import { bundledCatalog } from '@/course/bundled-catalog';
+import { deviceBackend } from '@/storage/device-backend';
+import { ARABIC_FONT } from '@/styles/typography';
+
+import { App } from './App';
+
+void SplashScreen.preventAutoHideAsync();
+catchLeakedRejections();
+
+const importBulk = once(() => import('@/course/bundled-lexicon'));
+
+const services = createServices({
+  backend: deviceBackend,
+  player: createExpoPlayer(async () => (await importBulk()).clips),
+  catalog: bundledCatalog,
+  fetchLexicon: async () => (await importBulk()).bundledLexicon,
+});
+
+export function DeviceApp(): ReactElement | null {
+  const [areFontsLoaded, fontError] = useFonts({ [ARABIC_FONT]: NotoNaskhArabic_400Regular, ...ICON_FONTS });
+  const isReady = areFontsLoaded || fontError !== null;
+
+  useEffect(() => {
+    if (isReady) {
+      SplashScreen.hide();
+    }
+  }, [isReady]);
+
+  return isReady ? <App services={services} /> : null;
+}

@@ -1,0 +1,98 @@
+// The stack of screens above the tabs.
+
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { usePalette, useScheme } from '@/context/presentation-context';
+import { useServices } from '@/context/services-context';
+import type { Routes } from '@/hooks/routes';
+import { useRecords } from '@/hooks/use-records';
+
+import { LexiconGate } from './LexiconGate';
+import { AboutAppScreen } from './screens/AboutAppScreen';
+import { BookScreen } from './screens/BookScreen';
+import { ConjugationScreen } from './screens/ConjugationScreen';
+import { CrashScreen } from './screens/CrashScreen';
+import { FlashcardsScreen } from './screens/FlashcardsScreen';
+import { LanguageScreen } from './screens/LanguageScreen';
+import { LessonScreen } from './screens/LessonScreen';
+import { QuizBuilderScreen } from './screens/QuizBuilderScreen';
+import { QuizResultScreen } from './screens/QuizResultScreen';
+import { QuizScreen } from './screens/QuizScreen';
+import { WordDetailScreen } from './screens/WordDetailScreen';
+import { WordListScreen } from './screens/WordListScreen';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+type Layout = { children: ReactNode };
+
+function guarded({ children }: Layout): ReactElement {
+  return <ErrorBoundary FallbackComponent={CrashScreen}>{children}</ErrorBoundary>;
+}
+
+function guardedWithWords({ children }: Layout): ReactElement {
+  return guarded({ children: <LexiconGate>{children}</LexiconGate> });
+}
+
+/** A layout effect, so that it runs before the new screen starts a sound of its own. */
+function SilenceOnLeaving({ routeKey, children }: Layout & { routeKey?: string }): ReactNode {
+  const { speaker } = useServices();
+  useLayoutEffect(() => speaker.stop(), [speaker, routeKey]);
+  return children;
+}
+
+export function RootStack(): ReactElement {
+  const onboarded = useRecords((records) => records.settings.onboarded);
+  const { brand, page, ink, line } = usePalette();
+  const colors = {
+    ...DefaultTheme.colors,
+    primary: brand,
+    background: page,
+    card: page,
+    text: ink,
+    border: line,
+  };
+  const theme = { ...DefaultTheme, dark: useScheme() === 'dark', colors };
+  const animation = useReducedMotion() ? 'none' : 'default';
+
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, animation }}
+        screenLayout={guarded}
+        layout={({ state, children }) => (
+          <SilenceOnLeaving routeKey={state.routes[state.index]?.key}>{children}</SilenceOnLeaving>
+        )}
+      >
+        {onboarded ? (
+          <>
+            <Stack.Screen name="Tabs" component={Tabs} />
+            <Stack.Screen name="Book" component={BookScreen} />
+            <Stack.Screen name="QuizBuilder" component={QuizBuilderScreen} />
+            <Stack.Screen name="About" component={AboutAppScreen} />
+            <Stack.Group screenLayout={guardedWithWords}>
+              <Stack.Screen name="Lesson" component={LessonScreen} />
+              <Stack.Screen name="WordList" component={WordListScreen} />
+              <Stack.Screen name="WordDetail" component={WordDetailScreen} />
+              {/* The swipe back of iOS would compete with "I knew it". */}
+              <Stack.Screen
+                name="Flashcards"
+                component={FlashcardsScreen}
+                options={{ gestureEnabled: false }}
+              />
+              <Stack.Screen name="Quiz" component={QuizScreen} />
+              <Stack.Screen name="QuizResult" component={QuizResultScreen} />
+              <Stack.Screen name="Conjugation" component={ConjugationScreen} />
+            </Stack.Group>
+          </>
+        ) : (
+          <Stack.Screen name="Language" component={LanguageScreen} />
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

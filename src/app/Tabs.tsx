@@ -1,0 +1,48 @@
+// The two bottom tabs.
+
+import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Icon } from '@/components/ui/Icon';
+import type { IconName } from '@/components/ui/icon-names';
+import { useMenus, usePalette } from '@/context/presentation-context';
+import type { TabRoutes } from '@/hooks/routes';
+
+import { HomeScreen } from './screens/HomeScreen';
+import { SettingsScreen } from './screens/SettingsScreen';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+const BAR_HEIGHT = 58;
+
+function tabOptions(title: string, icon: IconName): BottomTabNavigationOptions {
+  return {
+    title,
+    // The default label adds English words on iOS.
+    tabBarAccessibilityLabel: title,
+    tabBarIcon: ({ focused }) => <Icon name={icon} color={focused ? 'brand' : 'soft'} />,
+  };
+}
+
+export function Tabs(): ReactElement {
+  const menus = useMenus();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: usePalette().soft,
+        tabBarStyle: { height: BAR_HEIGHT + bottom },
+        tabBarLabelStyle: { fontSize: 12 },
+        tabBarAllowFontScaling: false,
+      }}
+    >
+      <Tab.Screen name="Home" component={HomeScreen} options={tabOptions(menus.home, 'home')} />
+      <Tab.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={tabOptions(menus.settings.title, 'settings')}
+      />
+    </Tab.Navigator>
+  );
+}

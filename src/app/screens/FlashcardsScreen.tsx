@@ -1,0 +1,76 @@
+// A deck of flashcards, and its summary.
+
+import { useState, type ReactElement } from 'react';
+
+import { Screen } from '@/components/Screen';
+import { Button } from '@/components/ui/Button';
+import { Columns } from '@/components/ui/Columns';
+import { Footer } from '@/components/ui/Footer';
+import { Hint } from '@/components/ui/Hint';
+import { Page } from '@/components/ui/Page';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { StatTile } from '@/components/ui/StatTile';
+import { TapGuard } from '@/components/ui/TapGuard';
+import { Flashcard } from '@/components/words/Flashcard';
+import { useMenus } from '@/context/presentation-context';
+import type { ScreenProps } from '@/hooks/routes';
+import { useDeck } from '@/hooks/use-deck';
+import { useLexicon } from '@/hooks/use-lexicon';
+import { useSettings } from '@/hooks/use-records';
+import { useAutoplay } from '@/hooks/use-speaker';
+import { deckSummary } from '@/models/deck';
+import { percent } from '@/models/progress';
+
+export function FlashcardsScreen({ route, navigation }: ScreenProps<'Flashcards'>): ReactElement {
+  const { cards, done } = useMenus();
+  const lexicon = useLexicon();
+  const [{ autoplay }] = useSettings();
+  const { deck, swipe } = useDeck(route.params.wordIds);
+  const [flippedTurn, setFlippedTurn] = useState<number | null>(null);
+  const isFlipped = flippedTurn === deck.turn;
+  const word = deck.queue[0] === undefined ? null : lexicon.word(deck.queue[0]);
+  useAutoplay(word && autoplay ? word.audioFile : null, deck.turn);
+
+  if (!word) {
+    const { known, again } = deckSummary(deck);
+    return (
+      <Screen title={cards.title}>
+        <TapGuard cue={deck.turn}>
+          <Page>
+            <Columns>
+              <StatTile figure={String(known)} caption={cards.knewIt} tone="good" />
+              <StatTile figure={String(again)} caption={cards.again} tone="bad" />
+            </Columns>
+          </Page>
+          <Footer>
+            <Button look="filled" label={done} onPress={() => navigation.goBack()} />
+          </Footer>
+        </TapGuard>
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen title={cards.left(deck.queue.length)}>
+      <TapGuard cue={deck.turn}>
+        <Page>
+          <ProgressBar percent={percent(deck.size - deck.queue.length, deck.size)} />
+          <Flashcard key={deck.turn} word={word} isFlipped={isFlipped} onSwipe={swipe} />
+          <Hint>{cards.hint}</Hint>
+        </Page>
+        <Footer>
+          <Button
+            look="filled"
+            icon="flip"
+            label={cards.flip}
+            onPress={() => setFlippedTurn(isFlipped ? null : deck.turn)}
+          />
+          <Columns>
+            <Button icon="again" iconColor="bad" label={cards.again} onPress={() => swipe(false)} />
+            <Button icon="tick" iconColor="good" label={cards.knewIt} onPress={() => swipe(true)} />
+          </Columns>
+        </Footer>
+      </TapGuard>
+    </Screen>
+  );
+}

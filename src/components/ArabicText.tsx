@@ -1,0 +1,32 @@
+// All Arabic: right to left, in the bundled font, with room for its vowel marks.
+
+import type { ReactElement } from 'react';
+import { Text, type TextProps } from 'react-native';
+
+import { ARABIC_STYLES, MAX_ARABIC_SCALE, type ArabicSize } from '@/styles/typography';
+
+import { TONE_CLASSES, type Tone } from './ui/Label';
+
+type ArabicTextProps = Omit<TextProps, 'style'> & { size: ArabicSize; tone?: Tone; isCentered?: boolean };
+
+// The first is for VoiceOver and the second for browsers.
+const IN_ARABIC = { accessibilityLanguage: 'ar', lang: 'ar' };
+
+/** Give it a box wider than its text: Android clips a letter in one that hugs it. */
+export function ArabicText({
+  size,
+  tone = 'ink',
+  isCentered,
+  className = '',
+  ...text
+}: ArabicTextProps): ReactElement {
+  return (
+    <Text
+      className={`px-1 ${TONE_CLASSES[tone]} ${isCentered ? 'text-center' : 'text-right'} ${className}`}
+      style={ARABIC_STYLES[size]}
+      maxFontSizeMultiplier={MAX_ARABIC_SCALE[size]}
+      {...IN_ARABIC}
+      {...text}
+    />
+  );
+}

@@ -1,0 +1,48 @@
+// The builder's number of questions: a stepper, and shortcuts up to the most there can be.
+
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useMenus } from '@/context/presentation-context';
+import { countChoices, MIN_ASKED } from '@/models/quiz';
+
+import { IconButton } from '../ui/IconButton';
+import { Label } from '../ui/Label';
+import { Pills } from '../ui/Pills';
+
+type CountPickerProps = { asked: number; sourceSize: number; onChange: (asked: number) => void };
+
+export function CountPicker({ asked, sourceSize, onChange }: CountPickerProps): ReactElement {
+  const { builder } = useMenus();
+  const { count, most, shortcuts } = countChoices(asked, sourceSize);
+  return (
+    <>
+      <View className="flex-row items-center justify-between rounded-card bg-surface p-1">
+        <IconButton
+          icon="minus"
+          color="brand"
+          label={builder.fewer}
+          disabled={count <= MIN_ASKED}
+          onPress={() => onChange(count - 1)}
+        />
+        <Label testID="question-count" aria-live="polite" size="heading" className="font-bold">
+          {count}
+        </Label>
+        <IconButton
+          icon="plus"
+          color="brand"
+          label={builder.more}
+          disabled={count >= most}
+          onPress={() => onChange(count + 1)}
+        />
+      </View>
+      <Pills
+        name={builder.count}
+        options={shortcuts}
+        value={count}
+        label={(option) => (option === sourceSize ? builder.all(option) : String(option))}
+        onChange={(option) => onChange(Math.max(option, MIN_ASKED))}
+      />
+    </>
+  );
+}

@@ -1,0 +1,17 @@
+// Equal columns that stack when the text is too large for them.
+
+import { Children, type PropsWithChildren, type ReactElement } from 'react';
+import { View, type ViewProps } from 'react-native';
+
+import { useIsCramped } from '@/hooks/use-is-cramped';
+
+export function Columns({ children, ...view }: PropsWithChildren<ViewProps>): ReactElement {
+  const isCramped = useIsCramped();
+  return (
+    <View className={isCramped ? 'gap-2.5' : 'flex-row gap-2.5'} {...view}>
+      {Children.map(children, (child) =>
+        child ? <View className={isCramped ? '' : 'flex-1'}>{child}</View> : null,
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,21 @@
+// A control that shows only an icon.
+
+import type { ReactElement } from 'react';
+
+import { Icon } from './Icon';
+import type { IconProps } from './icon-names';
+import { Tappable, type TappableProps } from './Tappable';
+
+type IconButtonProps = TappableProps & { icon: IconProps['name']; color?: IconProps['color']; label: string };
+
+export function IconButton({ icon, color = 'ink', label, ...tappable }: IconButtonProps): ReactElement {
+  return (
+    <Tappable
+      aria-label={label}
+      className={`items-center justify-center ${tappable.disabled ? 'opacity-40' : ''}`}
+      {...tappable}
+    >
+      <Icon name={icon} color={color} />
+    </Tappable>
+  );
+}

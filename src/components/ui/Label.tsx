@@ -1,0 +1,30 @@
+// All text in the menus' languages.
+
+import type { ReactElement } from 'react';
+import { Text, type TextProps } from 'react-native';
+
+import { MAX_TEXT_SCALE, TEXT_STYLES, type TextSize } from '@/styles/typography';
+
+export const TONE_CLASSES = {
+  ink: 'text-ink',
+  soft: 'text-soft',
+  brand: 'text-brand',
+  onfill: 'text-onfill',
+  good: 'text-good',
+  bad: 'text-bad',
+  page: 'text-page',
+};
+
+export type Tone = keyof typeof TONE_CLASSES;
+export type LabelProps = Omit<TextProps, 'style'> & { size?: TextSize; tone?: Tone };
+
+export function Label({ size = 'body', tone = 'ink', className = '', ...text }: LabelProps): ReactElement {
+  return (
+    <Text
+      className={`${TONE_CLASSES[tone]} ${className}`}
+      style={TEXT_STYLES[size]}
+      maxFontSizeMultiplier={MAX_TEXT_SCALE[size]}
+      {...text}
+    />
+  );
+}

@@ -1,0 +1,83 @@
+// A word in a list, with its star, flag and speaker.
+
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useMenus } from '@/context/presentation-context';
+import { useIsCramped } from '@/hooks/use-is-cramped';
+import { useLessonName } from '@/hooks/use-lesson-name';
+import { useWordFact } from '@/hooks/use-records';
+import { useSpeakerState } from '@/hooks/use-speaker';
+import type { Word } from '@/models/content';
+
+import { ArabicText } from '../ArabicText';
+import { Translated } from '../Translated';
+import { Icon } from '../ui/Icon';
+import { Label } from '../ui/Label';
+import { Tappable } from '../ui/Tappable';
+import { SpeakerButton } from './SpeakerButton';
+import { TagToggle } from './TagToggle';
+import { Transliteration } from './Transliteration';
+
+export type WordRowProps = {
+  word: Word;
+  onPress: (wordId: string) => void;
+  isConcealed?: boolean;
+  showsLesson?: boolean;
+  extraControl?: ReactNode;
+};
+
+export const WordRow = memo(function WordRow(props: WordRowProps): ReactElement {
+  const { word, onPress, isConcealed, showsLesson, extraControl } = props;
+  const menus = useMenus();
+  const isCramped = useIsCramped();
+  const lessonName = useLessonName(word.lessonId);
+  const isKnown = useWordFact(word.id, 'known');
+  const isRecited = useSpeakerState((state) => state.recitedWordId === word.id);
+  const status = [isKnown && menus.word.known, showsLesson && lessonName].filter(Boolean).join(' · ');
+  // A phrase needs the whole width.
+  const isStacked = isCramped || word.arabic.split(' ').length > 2;
+
+  return (
+    <View
+      testID="word-row"
+      className={`rounded-card border bg-surface ${isRecited ? 'border-brand' : 'border-surface'}`}
+    >
+      <Tappable
+        aria-current={isRecited || undefined}
+        className={isStacked ? 'flex-col-reverse px-3.5 pt-1' : 'flex-row items-center gap-2 px-3.5 pt-1'}
+        onPress={() => onPress(word.id)}
+      >
+        <View className={isStacked ? '' : 'max-w-[56%] pt-1.5'}>
+          {isConcealed ? (
+            <Label size="title" tone="brand">
+              {menus.list.tapToReveal}
+            </Label>
+          ) : (
+            <Label size="title" className="font-bold">
+              <Translated texts={word.translations} />
+            </Label>
+          )}
+          <Transliteration>{word.transliteration}</Transliteration>
+        </View>
+        <ArabicText size="row" className={isStacked ? '' : 'flex-1'}>
+          {word.arabic}
+        </ArabicText>
+      </Tappable>
+      <View className="flex-row flex-wrap items-center justify-end pl-3.5 pr-1">
+        {isKnown ? <Icon name="tick" color="good" size={16} /> : null}
+        <Label
+          size="caption"
+          tone="soft"
+          className={`${isCramped ? 'w-[90%]' : 'flex-1'} ${isKnown ? 'pl-1' : ''}`}
+        >
+          {status}
+        </Label>
+        {extraControl}
+        <TagToggle tag="favorite" wordId={word.id} subject={word.transliteration} />
+        <TagToggle tag="marked" wordId={word.id} subject={word.transliteration} />
+        <SpeakerButton audioFile={word.audioFile} subject={word.transliteration} />
+      </View>
+    </View>
+  );
+});

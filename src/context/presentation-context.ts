@@ -1,0 +1,27 @@
+// Hands the chosen language and colours to the tree, so that a row needs no store subscription for them.
+
+import { createContext, useContext } from 'react';
+
+import type { Menus } from '@/i18n/en';
+import { MENUS } from '@/i18n/menus';
+import type { Lang } from '@/models/language';
+import { PALETTES, type Palette, type Scheme } from '@/styles/colors';
+
+export const LangContext = createContext<Lang>('en');
+export const SchemeContext = createContext<Scheme>('light');
+
+export function useLang(): Lang {
+  return useContext(LangContext);
+}
+
+export function useMenus(): Menus {
+  return MENUS[useLang()];
+}
+
+export function useScheme(): Scheme {
+  return useContext(SchemeContext);
+}
+
+export function usePalette(): Palette {
+  return PALETTES[useScheme()];
+}

@@ -1,0 +1,48 @@
+// Asks in an action sheet before something that cannot be undone.
+
+import { useActionSheet } from '@expo/react-native-action-sheet';
+import { useRef } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { usePalette, useScheme } from '@/context/presentation-context';
+import { TEXT_STYLES } from '@/styles/typography';
+
+export type Confirmation = { title: string; message: string; confirm: string; cancel: string };
+
+export function useConfirm(): (confirmation: Confirmation, onConfirm: () => void) => void {
+  const { showActionSheetWithOptions } = useActionSheet();
+  const palette = usePalette();
+  const scheme = useScheme();
+  const { bottom } = useSafeAreaInsets();
+  // The sheet would queue a second copy behind the first on a double tap.
+  const isOpen = useRef(false);
+
+  return ({ title, message, confirm, cancel }, onConfirm) => {
+    if (isOpen.current) {
+      return;
+    }
+    isOpen.current = true;
+    showActionSheetWithOptions(
+      {
+        title,
+        message,
+        options: [confirm, cancel],
+        destructiveButtonIndex: 0,
+        cancelButtonIndex: 1,
+        useModal: true,
+        userInterfaceStyle: scheme,
+        destructiveColor: palette.bad,
+        containerStyle: { backgroundColor: palette.surface, paddingBottom: bottom },
+        titleTextStyle: { ...TEXT_STYLES.title, color: palette.ink, fontWeight: 'bold' },
+        messageTextStyle: { ...TEXT_STYLES.body, color: palette.soft },
+        textStyle: { ...TEXT_STYLES.body, color: palette.ink, flexShrink: 1 },
+      },
+      (index) => {
+        isOpen.current = false;
+        if (index === 0) {
+          onConfirm();
+        }
+      },
+    );
+  };
+}
