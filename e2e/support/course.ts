@@ -1,0 +1,41 @@
+// The shipped course, so that tests name no word or count of their own.
+
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import type { Book, ConjugationForm, ConjugationVerb, Lesson, Word } from '@/models/content';
+import { localize, type Lang } from '@/models/language';
+
+function read<Item>(name: string): Item[] {
+  return JSON.parse(readFileSync(join(__dirname, '../../assets/content', `${name}.json`), 'utf8'));
+}
+
+export const books = read<Book>('books');
+export const lessons = read<Lesson>('lessons');
+export const words = read<Word>('words');
+export const verbs = read<ConjugationVerb>('conjugation-verbs');
+export const forms = read<ConjugationForm>('conjugation-forms');
+
+export function required<Item>(item: Item | undefined | null, what: string): Item {
+  if (item === undefined || item === null) {
+    throw new Error(`Found no ${what}.`);
+  }
+  return item;
+}
+
+export function lessonWhere(fits: (lesson: Lesson) => boolean): Lesson {
+  return required(lessons.find(fits), `lesson for ${fits}`);
+}
+
+export const firstLesson = lessonWhere(({ bookId, number }) => bookId === 1 && number === 1);
+
+export const lessonsOf = (bookId: number): Lesson[] => lessons.filter((lesson) => lesson.bookId === bookId);
+export const lessonOf = (word: Word): Lesson => lessonWhere(({ id }) => id === word.lessonId);
+export const wordsOf = (lesson: Lesson): Word[] => words.filter((word) => word.lessonId === lesson.id);
+export const wordsOfBook = (bookId: number): Word[] => lessonsOf(bookId).flatMap(wordsOf);
+export const meaningOf = (word: Word, lang: Lang = 'en'): string => localize(word.translations, lang).text;
+export const idsOf = (some: Word[]): string[] => some.map((word) => word.id).sort();
+
+export function lessonName({ bookId, number }: Lesson): RegExp {
+  return new RegExp(`${books.find(({ id }) => id === bookId)?.titles.en}\\W+Lesson ${number}(?!\\d)`);
+}

@@ -1,0 +1,66 @@
+// Saved progress: putting it in place before launch, and reading it back.
+
+import type { Page } from '@playwright/test';
+
+import type { Word } from '@/models/content';
+import type { QuizRecord } from '@/models/quiz';
+import { DEFAULT_SETTINGS, type Settings } from '@/models/settings';
+import type { WordState } from '@/models/word-state';
+
+const KEY = 'progress.json';
+
+export type Progress = { settings: Settings; wordStates: WordState[]; quizRecords: QuizRecord[] };
+export type Seed = Partial<Omit<Progress, 'settings'>> & { settings?: Partial<Settings> };
+
+/** The same state for each word, dated a minute apart, so that the last word is the newest. */
+export function statesOf(words: Word[], state: Partial<WordState>): WordState[] {
+  return words.map(({ id }, index) => {
+    const date = new Date(Date.UTC(2024, 0, 1, 0, index)).toISOString();
+    return {
+      wordId: id,
+      favorite: false,
+      marked: false,
+      difficulty: 0,
+      known: false,
+      favoritedAt: state.favorite ? date : undefined,
+      markedAt: state.marked ? date : undefined,
+      difficultAt: (state.difficulty ?? 0) >= 2 ? date : undefined,
+      ...state,
+    };
+  });
+}
+
+/** Opens the app past the language picker. The seed is written once: a reload finds what the app saved. */
+export async function launch(page: Page, seed: Seed = {}): Promise<void> {
+  const settings = { ...DEFAULT_SETTINGS, onboarded: true, ...seed.settings };
+  const text = JSON.stringify({ version: 1, wordStates: [], quizRecords: [], ...seed, settings });
+  await page.addInitScript(
+    (file) => {
+      if (!sessionStorage.getItem('seeded')) {
+        sessionStorage.setItem('seeded', 'yes');
+        localStorage.setItem(file.key, file.text);
+      }
+    },
+    { key: KEY, text },
+  );
+  await page.goto('/');
+}
+
+export async function saved(page: Page): Promise<Progress> {
+  return JSON.parse(await page.evaluate((key) => localStorage.getItem(key) ?? 'null', KEY));
+}
+
+export async function savedState(page: Page, word: Word): Promise<WordState | undefined> {
+  return (await saved(page)).wordStates.find((state) => state.wordId === word.id);
+}
+
+export async function savedIds(
+  page: Page,
+  fact: 'favorite' | 'marked' | 'known' | 'difficulty',
+): Promise<string[]> {
+  const { wordStates } = await saved(page);
+  return wordStates
+    .filter((state) => state[fact])
+    .map((state) => state.wordId)
+    .sort();
+}

@@ -1,0 +1,73 @@
+// Answers questions as a learner who knows the course would: from what is shown or heard.
+
+import { expect, type Locator, type Page } from '@playwright/test';
+
+import type { Word } from '@/models/content';
+
+import { playedFiles } from './audio';
+import { meaningOf, required, words } from './course';
+import { saved } from './progress';
+import { byId } from './screens';
+
+export type Question = { word: Word; right: Locator; wrong: Locator; choices: string[] };
+
+async function heardWords(page: Page): Promise<Word[]> {
+  const since = (await playedFiles(page)).length;
+  await byId(page, 'word-play').click();
+  await expect.poll(async () => (await playedFiles(page)).length).toBeGreaterThan(since);
+  const audioFile = (await playedFiles(page)).at(-1);
+  return words.filter((word) => word.audioFile === audioFile);
+}
+
+/** The open question, in any direction and language. A listening question is replayed to identify it. */
+export async function readQuestion(page: Page): Promise<Question> {
+  const controls = byId(page, 'quiz-choice');
+  await expect(controls.first()).toBeEnabled();
+  const { lang } = (await saved(page)).settings;
+  const prompt = await byId(page, 'quiz-prompt').textContent();
+  const choices = await controls.allTextContents();
+  const faces = (word: Word): string[] => [word.arabic, meaningOf(word, lang)];
+  const shown = words.filter((word) => faces(word).includes(prompt ?? ''));
+  const placeOf = (word: Word): number => choices.findIndex((choice) => faces(word).includes(choice));
+  const candidates = shown.length > 0 ? shown : await heardWords(page);
+  const word = required(
+    candidates.find((candidate) => placeOf(candidate) >= 0),
+    `right answer to "${prompt}" among ${choices.join(' | ')}`,
+  );
+  const place = placeOf(word);
+  return { word, choices, right: controls.nth(place), wrong: controls.nth((place + 1) % choices.length) };
+}
+
+/** Picks a choice and stays on the question. */
+export async function answer(page: Page, isRight: boolean | ((word: Word) => boolean) = true): Promise<Word> {
+  const { word, right, wrong } = await readQuestion(page);
+  const picksRight = typeof isRight === 'boolean' ? isRight : isRight(word);
+  await (picksRight ? right : wrong).click();
+  await expect(byId(page, 'quiz-next')).toBeEnabled();
+  return word;
+}
+
+/** Waits for the next question or the result. */
+export async function next(page: Page): Promise<void> {
+  await byId(page, 'quiz-next').click();
+  await expect(
+    byId(page, 'quiz-choice').and(page.locator(':enabled')).or(byId(page, 'stat-tile')).first(),
+  ).toBeVisible();
+}
+
+/** Answers up to the result, and returns the words in the order asked, retries included. */
+export async function finishQuiz(page: Page, isRight: Parameters<typeof answer>[1] = true): Promise<Word[]> {
+  const asked: Word[] = [];
+  do {
+    asked.push(await answer(page, isRight));
+    await next(page);
+  } while ((await byId(page, 'stat-tile').count()) === 0);
+  return asked;
+}
+
+export async function expectScore(page: Page, correct: number, total: number): Promise<void> {
+  await expect(byId(page, 'stat-tile')).toHaveText([
+    new RegExp(`^${correct}/${total}\\D`),
+    new RegExp(`^${Math.floor((correct * 100) / total)}%`),
+  ]);
+}
