@@ -6,8 +6,9 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useLayoutEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
 
-import { LangContext, SchemeContext } from '@/context/presentation-context';
+import { LangContext, ReducedMotionContext, SchemeContext } from '@/context/presentation-context';
 import { useSettings } from '@/hooks/use-records';
+import { useSystemReducesMotion } from '@/hooks/use-system-reduces-motion';
 import { declareLanguage } from '@/i18n/declare-language';
 import { langOfDevice } from '@/models/language';
 import { applyTheme } from '@/styles/apply-theme';
@@ -15,6 +16,7 @@ import { PALETTES } from '@/styles/colors';
 
 export function Presentation({ children }: PropsWithChildren): ReactElement {
   const [{ lang: chosenLang, theme, onboarded }] = useSettings();
+  const isMotionReduced = useSystemReducesMotion();
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = theme === 'system' ? systemScheme : theme;
   const lang = onboarded ? chosenLang : langOfDevice(getLocales()[0].languageCode);
@@ -27,7 +29,7 @@ export function Presentation({ children }: PropsWithChildren): ReactElement {
     <LangContext value={lang}>
       <SchemeContext value={scheme}>
         <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-        {children}
+        <ReducedMotionContext value={isMotionReduced}>{children}</ReducedMotionContext>
       </SchemeContext>
     </LangContext>
   );

@@ -4,9 +4,8 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { useReducedMotion } from 'react-native-reanimated';
 
-import { usePalette, useScheme } from '@/context/presentation-context';
+import { useIsMotionReduced, usePalette, useScheme } from '@/context/presentation-context';
 import { useServices } from '@/context/services-context';
 import type { Routes } from '@/hooks/routes';
 import { useRecords } from '@/hooks/use-records';
@@ -57,7 +56,7 @@ export function RootStack(): ReactElement {
     border: line,
   };
   const theme = { ...DefaultTheme, dark: useScheme() === 'dark', colors };
-  const animation = useReducedMotion() ? 'none' : 'default';
+  const animation = useIsMotionReduced() ? 'none' : 'default';
 
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>

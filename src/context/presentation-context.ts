@@ -1,4 +1,4 @@
-// Hands the chosen language and colours to the tree, so that a row needs no store subscription for them.
+// Hands the chosen language, colours and motion to the tree, so that a row needs no store subscription for them.
 
 import { createContext, useContext } from 'react';
 
@@ -9,6 +9,11 @@ import { PALETTES, type Palette, type Scheme } from '@/styles/colors';
 
 export const LangContext = createContext<Lang>('en');
 export const SchemeContext = createContext<Scheme>('light');
+export const ReducedMotionContext = createContext(false);
+
+export function useIsMotionReduced(): boolean {
+  return useContext(ReducedMotionContext);
+}
 
 export function useLang(): Lang {
   return useContext(LangContext);

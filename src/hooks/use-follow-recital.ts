@@ -2,8 +2,8 @@
 
 import { useEffect, useRef, type RefObject } from 'react';
 import type { FlatList, FlatListProps } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
+import { useIsMotionReduced } from '@/context/presentation-context';
 import { useServices } from '@/context/services-context';
 
 type Following = Pick<FlatListProps<string>, 'onScrollToIndexFailed'> & {
@@ -13,7 +13,7 @@ type Following = Pick<FlatListProps<string>, 'onScrollToIndexFailed'> & {
 export function useFollowRecital(wordIds: readonly string[]): Following {
   const { speaker } = useServices();
   const ref = useRef<FlatList<string>>(null);
-  const animated = !useReducedMotion();
+  const animated = !useIsMotionReduced();
 
   useEffect(
     () =>

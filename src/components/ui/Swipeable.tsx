@@ -1,10 +1,10 @@
 // Lets its content be dragged sideways, and reports a swipe that goes far enough.
 
-import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
+
+import { useIsMotionReduced } from '@/context/presentation-context';
 
 export type SwipeSide = 'left' | 'right';
 
@@ -12,6 +12,7 @@ const START_PX = 12;
 const SWIPE_PX = 90;
 const FLICK_PX = 40;
 const FLICK_PX_PER_SECOND = 800;
+const RETURN_MS = 200;
 
 type SwipeableProps = PropsWithChildren<{
   onSwipe: (side: SwipeSide) => void;
@@ -20,21 +21,22 @@ type SwipeableProps = PropsWithChildren<{
 }>;
 
 export function Swipeable({ onSwipe, cues, children }: SwipeableProps): ReactElement {
-  const offset = useSharedValue(0);
+  const [offset] = useState(() => new Animated.Value(0));
+  const duration = useIsMotionReduced() ? 0 : RETURN_MS;
   const pan = Gesture.Pan()
+    .runOnJS(true)
     .activeOffsetX([-START_PX, START_PX])
     .failOffsetY([-START_PX * 2, START_PX * 2])
     .onUpdate(({ translationX }) => {
-      offset.set(translationX);
+      offset.setValue(translationX);
     })
     .onEnd(({ translationX, velocityX }, isCompleted) => {
       const isFlick = velocityX * Math.sign(translationX) > FLICK_PX_PER_SECOND;
       if (isCompleted && Math.abs(translationX) > (isFlick ? FLICK_PX : SWIPE_PX)) {
-        scheduleOnRN(onSwipe, translationX > 0 ? 'right' : 'left');
+        onSwipe(translationX > 0 ? 'right' : 'left');
       }
-      offset.set(withTiming(0));
+      Animated.timing(offset, { toValue: 0, duration, useNativeDriver: false }).start();
     });
-  const dragged = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
   return (
     <View className="overflow-hidden rounded-card">
@@ -47,7 +49,7 @@ export function Swipeable({ onSwipe, cues, children }: SwipeableProps): ReactEle
         {cues.left}
       </View>
       <GestureDetector gesture={pan} touchAction="pan-y">
-        <Animated.View style={dragged}>{children}</Animated.View>
+        <Animated.View style={{ transform: [{ translateX: offset }] }}>{children}</Animated.View>
       </GestureDetector>
     </View>
   );
