@@ -1,0 +1,18 @@
+// The second half of `npm run check:native`: checks the clips and fonts of the Android and iOS exports.
+
+import { placesIn, takeInventory } from './audio/inventory';
+import { runAndReport } from './audio/report';
+import { findExportFaults, PLATFORMS } from './release/export-faults';
+import { readExport } from './release/read-export';
+
+runAndReport(async () => {
+  const clips = takeInventory(placesIn('.')).clips.map((clip) => clip.name);
+  return PLATFORMS.flatMap((platform) => {
+    const assets = readExport('dist-native', platform);
+    const faults = findExportFaults(platform, assets, clips);
+    console.log(
+      `${platform}: files: ${assets.length}, clips wanted: ${clips.length}, faults: ${faults.length}.`,
+    );
+    return faults;
+  });
+});
