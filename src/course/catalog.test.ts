@@ -1,0 +1,26 @@
+import { idsOf } from '@/testing/sample-course';
+
+import { bundledCatalog } from './bundled-catalog';
+import { bundledLexicon, clips } from './bundled-lexicon';
+
+const { words } = bundledLexicon;
+
+test('the outline and the words agree on order, books and lessons', () => {
+  const inBooks = bundledCatalog.books.flatMap((book) => bundledCatalog.wordIdsOf(book.id));
+  expect(inBooks).toEqual(idsOf(words));
+  expect(inBooks.map((wordId) => bundledCatalog.positions.get(wordId))).toEqual([...words.keys()]);
+  expect(bundledCatalog.wordIdsIn([101, 203])).toEqual(
+    idsOf(words.filter(({ lessonId }) => lessonId === 101 || lessonId === 203)),
+  );
+});
+
+test('مِنْ and مَنْ are shipped as two words with two clips', () => {
+  const files = ['مِنْ', 'مَنْ'].map((arabic) => words.find((word) => word.arabic === arabic).audioFile);
+  expect(files[0]).not.toBe(files[1]);
+  expect(Object.keys(clips)).toEqual(expect.arrayContaining(files));
+});
+
+test('an unknown id is an error that names it', () => {
+  expect(() => bundledCatalog.lesson(999)).toThrow('The course has no lesson 999.');
+  expect(() => bundledLexicon.word('gone')).toThrow('The course has no word gone.');
+});

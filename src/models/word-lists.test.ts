@@ -1,0 +1,33 @@
+import { MONDAY, statesOf, TUESDAY } from '@/testing/sample-course';
+
+import { listedWordIds, listSize, sortedWordIds } from './word-lists';
+
+test('each list holds its own words, and a word missed once is not yet difficult', () => {
+  const states = statesOf({
+    flagged: { marked: true },
+    both: { marked: true, favorite: true },
+    once: { difficulty: 1 },
+    twice: { difficulty: 2 },
+  });
+  expect(listedWordIds(states, 'marked')).toEqual(['flagged', 'both']);
+  expect(listedWordIds(states, 'favorites')).toEqual(['both']);
+  expect(listedWordIds(states, 'difficult')).toEqual(['twice']);
+  expect(listSize(states, 'marked')).toBe(2);
+});
+
+describe.each([
+  ['marked', (date) => ({ marked: true, markedAt: date })],
+  ['favorites', (date) => ({ favorite: true, favoritedAt: date })],
+  ['difficult', (date) => ({ difficulty: 2, difficultAt: date })],
+])('the order of %s', (kind, since) => {
+  const positions = new Map(['z', 'y', 'x', 'w'].map((wordId, place) => [wordId, place]));
+  const states = statesOf({ w: since(TUESDAY), x: since(MONDAY), y: since(MONDAY), z: since(undefined) });
+
+  test('by lesson follows the course, not the ids', () => {
+    expect(sortedWordIds(states, kind, 'lesson', positions)).toEqual(['z', 'y', 'x', 'w']);
+  });
+
+  test('by date is newest first, with ties in course order and undated words last', () => {
+    expect(sortedWordIds(states, kind, 'date', positions)).toEqual(['w', 'y', 'x', 'z']);
+  });
+});
