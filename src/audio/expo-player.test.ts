@@ -1,0 +1,149 @@
+import {
+  createAudioPlayer,
+  livePlayers,
+  nativePlayers,
+  setAudioModeAsync,
+} from '@/testing/fake-native-audio';
+
+import { createExpoPlayer, LOAD_TIMEOUT_MS } from './expo-player';
+import { createSpeaker } from './speaker';
+
+jest.mock('expo-audio', () => jest.requireActual('@/testing/fake-native-audio'));
+jest.useFakeTimers();
+
+const [A, B] = [1, 2];
+const clips = { 'a.mp3': () => A, 'b.mp3': () => B };
+const toast = jest.fn();
+const wait = (milliseconds = 0) => jest.advanceTimersByTimeAsync(milliseconds);
+const liveAssets = () => livePlayers().map(({ asset }) => asset);
+let player;
+let speaker;
+
+async function say(audioFile) {
+  speaker.say(audioFile);
+  await wait();
+  return nativePlayers.at(-1);
+}
+
+beforeEach(() => {
+  jest.clearAllTimers();
+  jest.clearAllMocks();
+  nativePlayers.length = 0;
+  player = createExpoPlayer(async () => clips);
+  speaker = createSpeaker(player, toast);
+});
+
+test('playback in silent mode is turned on before the first clip, and only once', async () => {
+  let confirmMode;
+  setAudioModeAsync.mockReturnValueOnce(new Promise((resolve) => (confirmMode = resolve)));
+  await say('a.mp3');
+  expect(nativePlayers).toEqual([]);
+  confirmMode();
+  await wait();
+  expect(nativePlayers[0].calls).toEqual(['play']);
+  await say('b.mp3');
+  expect(setAudioModeAsync.mock.calls).toEqual([
+    [expect.objectContaining({ playsInSilentMode: true, shouldPlayInBackground: false })],
+  ]);
+});
+
+test('a clip still plays if the audio mode is refused', async () => {
+  setAudioModeAsync.mockRejectedValueOnce(new Error('Refused'));
+  expect((await say('a.mp3')).calls).toEqual(['play']);
+  expect(toast).not.toHaveBeenCalled();
+});
+
+test('200 plays never have more than one live player, and leave none behind', async () => {
+  const liveCounts = new Set();
+  for (let play = 0; play < 200; play += 1) {
+    void player.play(play % 2 ? 'a.mp3' : 'b.mp3', 1);
+    await wait();
+    liveCounts.add(livePlayers().length);
+    nativePlayers.at(-1).report({ duration: 1, didJustFinish: play % 3 === 0 });
+  }
+  player.stop();
+  expect([nativePlayers.length, [...liveCounts], livePlayers()]).toEqual([200, [1], []]);
+  expect(nativePlayers.filter(({ listeners }) => listeners.size > 0)).toEqual([]);
+});
+
+test.each([
+  ['finished', () => nativePlayers[0].report({ duration: 1, didJustFinish: true })],
+  ['stopped', () => player.stop()],
+])('a %s clip says so and is released, so that it cannot resume', async (end, cause) => {
+  const playback = player.play('a.mp3', 1);
+  await wait();
+  cause();
+  player.stop();
+  await expect(playback).resolves.toBe(end);
+  expect(nativePlayers[0].calls).toEqual(['play', 'pause', 'remove', 'release']);
+});
+
+test('A then A restarts A', async () => {
+  const first = await say('a.mp3');
+  first.report({ duration: 1 });
+  const second = await say('a.mp3');
+  expect(second).not.toBe(first);
+  expect([liveAssets(), second.calls]).toEqual([[A], ['play']]);
+});
+
+test('A then B while A still loads plays only B, with no toast', async () => {
+  const first = await say('a.mp3');
+  const second = await say('b.mp3');
+  first.report({ error: 'Aborted' });
+  second.report({ duration: 1 });
+  await wait(2 * LOAD_TIMEOUT_MS);
+  expect(liveAssets()).toEqual([B]);
+  expect(toast).not.toHaveBeenCalled();
+});
+
+test('A then B in one tick never starts A', async () => {
+  speaker.say('a.mp3');
+  await say('b.mp3');
+  expect(nativePlayers.map(({ asset }) => asset)).toEqual([B]);
+});
+
+test('a slow play lowers the rate for that play only', async () => {
+  speaker.saySlowly('a.mp3');
+  await wait();
+  await say('a.mp3');
+  expect(nativePlayers.map(({ rate }) => rate)).toEqual([0.65, 1]);
+});
+
+describe('one toast is shown, that clip alone is disabled and no player is left', () => {
+  async function expectOnlyBroken(audioFile) {
+    await wait();
+    expect([...speaker.observable.getState().brokenFiles]).toEqual([audioFile]);
+    await say(audioFile);
+    expect(livePlayers()).toEqual([]);
+    (await say('b.mp3')).report({ duration: 1 });
+    await wait(2 * LOAD_TIMEOUT_MS);
+    expect(liveAssets()).toEqual([B]);
+    expect(toast).toHaveBeenCalledTimes(1);
+  }
+
+  test('if the clip never loads, though it claims to be loaded', async () => {
+    (await say('a.mp3')).report({ isLoaded: true, duration: 0 });
+    await wait(LOAD_TIMEOUT_MS - 1);
+    expect(toast).not.toHaveBeenCalled();
+    await wait(1);
+    await expectOnlyBroken('a.mp3');
+  });
+
+  test('if the player reports an error', async () => {
+    (await say('a.mp3')).report({ error: 'Source error' });
+    await expectOnlyBroken('a.mp3');
+  });
+
+  test('if the player cannot be made', async () => {
+    createAudioPlayer.mockImplementationOnce(() => {
+      throw new Error('No such asset');
+    });
+    await say('a.mp3');
+    await expectOnlyBroken('a.mp3');
+  });
+
+  test('if the file is not bundled', async () => {
+    await say('missing.mp3');
+    await expectOnlyBroken('missing.mp3');
+  });
+});
