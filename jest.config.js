@@ -19,14 +19,16 @@ module.exports = {
       testMatch: ['**/*.test.ts'],
       setupFiles: ['<rootDir>/src/testing/seed-random.ts'],
     },
-    {
+    ...['android', 'ios'].map((platform) => ({
       ...shared,
-      displayName: 'screens',
-      preset: 'jest-expo',
+      displayName: `screens-${platform}`,
+      preset: `jest-expo/${platform}`,
       roots: ['<rootDir>/src'],
       testMatch: ['**/*.test.tsx'],
       resolver: 'react-native-worklets/jest/resolver',
-      setupFiles: ['<rootDir>/src/testing/seed-random.ts'],
-    },
+      globalSetup: '<rootDir>/src/testing/compile-phone-styles.mjs',
+      setupFiles: ['<rootDir>/src/testing/seed-random.ts', 'react-native-gesture-handler/jestSetup'],
+      setupFilesAfterEnv: ['<rootDir>/src/testing/screen-setup.ts'],
+    })),
   ],
 };

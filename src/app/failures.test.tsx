@@ -1,0 +1,65 @@
+import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+
+import { en } from '@/i18n/en';
+import { MAIN_FILE } from '@/storage/save-file';
+import { lexicon, openLesson, press, renderApp, WORDS } from '@/testing/render-app';
+
+const flag = (word) => press(`${en.word.marked}: ${word.transliteration}`, 'switch');
+
+function expectNotice(notice) {
+  expect(screen.getByText(notice)).toBeOnTheScreen();
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(notice);
+}
+
+test('a failed save is shown, and the next change saves both', async () => {
+  const { write, saved } = await renderApp();
+  await openLesson();
+  write.mockImplementationOnce(() => {
+    throw new Error('No space left on device');
+  });
+  await flag(WORDS[0]);
+  expectNotice(en.notices.saveFailed);
+  expect(saved().wordStates.size).toBe(0);
+  await flag(WORDS[1]);
+  expect([...saved().wordStates.keys()]).toEqual([WORDS[0].id, WORDS[1].id]);
+});
+
+test('the save file of a newer version is reported and left alone', async () => {
+  const newer = [[MAIN_FILE, JSON.stringify({ version: 99 })]];
+  const { files } = await renderApp({ files: new Map(newer) });
+  expectNotice(en.notices.newerSave);
+  await press('English', 'radio');
+  expect([...files]).toEqual(newer);
+});
+
+test('a broken clip is reported, and only its button is disabled', async () => {
+  const { player } = await renderApp();
+  const listen = `${en.word.listen}: ${WORDS[0].transliteration}`;
+  player.fail(WORDS[0].audioFile);
+  await openLesson();
+  await press(listen);
+  expectNotice(en.notices.audioUnavailable);
+  expect(screen.getByRole('button', { disabled: true })).toHaveAccessibleName(listen);
+});
+
+test.each([
+  ['a screen that throws', async () => ({ ...lexicon, word: () => lexicon.word('withdrawn') })],
+  ['words that fail to load', () => Promise.reject(new Error('The bundle is damaged'))],
+])('after %s, the way leads back to Home and progress is untouched', async (_, fetchLexicon) => {
+  const { files } = await renderApp();
+  await openLesson();
+  await flag(WORDS[0]);
+  screen.unmount();
+
+  const { write } = await renderApp({ files, fetchLexicon });
+  await openLesson();
+  expect(screen.getByRole('heading', { name: en.crash.title })).toBeOnTheScreen();
+  // React logs each error that a boundary catches.
+  expect(console.error).toHaveBeenCalledTimes(1);
+  console.error.mockClear();
+
+  await press(en.crash.home);
+  expect(screen.getByRole('button', { name: en.sources.marked })).toHaveTextContent(/1 word/);
+  expect(write).not.toHaveBeenCalled();
+});

@@ -1,0 +1,164 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import {
+  AccessibilityInfo,
+  ActionSheetIOS,
+  AppState,
+  DeviceEventEmitter,
+  Modal,
+  Platform,
+} from 'react-native';
+
+import { en } from '@/i18n/en';
+import { openLesson, press, renderApp, settle, shownWord, WORDS } from '@/testing/render-app';
+
+const isIos = Platform.OS === 'ios';
+const button = (name) => screen.getByRole('button', { name });
+const heading = (name) => screen.queryByRole('heading', { name });
+const otherThan = (word) => WORDS.find((other) => other !== word);
+
+async function startQuiz() {
+  const app = await renderApp();
+  await openLesson();
+  await press(en.quiz.thisLesson);
+  return app;
+}
+
+async function answerRight(times) {
+  for (let count = 0; count < times; count += 1) {
+    await press(shownWord().translations.en);
+    await press(en.next);
+  }
+}
+
+async function pressInOneTick(...controls) {
+  await act(async () => controls.forEach((control) => fireEvent.press(control)));
+  await settle();
+}
+
+test('a quiz can be finished by roles and labels, and each verdict is announced', async () => {
+  const { saved } = await startQuiz();
+  const missed = shownWord();
+  expect(button(en.next)).toBeDisabled();
+  await press(otherThan(missed).translations.en);
+  expect(button(missed.translations.en)).toBe(button(en.quiz.correctAnswer));
+  expect(button(otherThan(missed).translations.en)).toBe(button(en.quiz.wrong));
+  await press(en.next);
+  await answerRight(3);
+  expect(heading('Retry · 1 of 1')).toBeOnTheScreen();
+  await answerRight(1);
+
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls.flat()).toEqual([
+    `Wrong. Correct answer: ${missed.transliteration}, ${missed.translations.en}`,
+    ...Array(4).fill('Correct'),
+  ]);
+  expect(screen.getByText('3/4')).toBeOnTheScreen();
+  expect(saved().quizRecords).toMatchObject([{ correct: 3, total: 4, missedWordIds: [missed.id] }]);
+  await press(en.done);
+  expect(heading('Book 1 · Lesson 1')).toBeOnTheScreen();
+});
+
+test.each(['favorite', 'marked'])('the %s toggle of a question tells its state', async (tag) => {
+  const { saved } = await startQuiz();
+  const toggle = () => screen.getByRole('switch', { name: en.word[tag] });
+  expect(toggle()).not.toBeChecked();
+  await press(en.word[tag], 'switch');
+  expect(toggle()).toBeChecked();
+  expect(saved().wordStates.get(shownWord().id)[tag]).toBe(true);
+});
+
+test('two choices in one tick and Next twice give one grade and one record, in one write', async () => {
+  const { saved, write } = await startQuiz();
+  for (const place of [1, 2, 3, 4]) {
+    expect(heading(`${place} of 4`)).toBeOnTheScreen();
+    const word = shownWord();
+    await pressInOneTick(button(word.translations.en), button(otherThan(word).translations.en));
+    await pressInOneTick(button(en.next), button(en.next));
+  }
+  expect(write).toHaveBeenCalledTimes(1);
+  expect(saved().quizRecords).toMatchObject([{ correct: 4, total: 4 }]);
+  expect([...saved().wordStates.values()]).toMatchObject(Array(4).fill({ known: true, difficulty: 0 }));
+});
+
+describe("the phone's own way back", () => {
+  let iosSheet;
+  beforeEach(() => {
+    iosSheet = null;
+    jest.spyOn(ActionSheetIOS, 'showActionSheetWithOptions').mockImplementation((options, choose) => {
+      iosSheet = { ...options, choose };
+    });
+  });
+
+  const isAsking = () =>
+    isIos ? iosSheet?.title === en.quiz.exitTitle : screen.queryByText(en.quiz.exitTitle) !== null;
+
+  async function choose(option) {
+    if (isIos) {
+      await act(async () => iosSheet.choose(iosSheet.options.indexOf(option)));
+      iosSheet = null;
+    } else {
+      fireEvent.press(screen.getByText(option));
+    }
+    await settle();
+  }
+
+  async function goBack() {
+    if (isIos) {
+      // iOS undoes the edge swipe of a screen that forbids it, and reports the attempt.
+      const quiz = screen.UNSAFE_getAllByProps({ preventNativeDismiss: true }).at(-1);
+      fireEvent(quiz, 'nativeDismissCancelled', { nativeEvent: { dismissCount: 1 } });
+    } else {
+      await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+    }
+    await settle();
+  }
+
+  test('asks first, and Cancel keeps the question', async () => {
+    await startQuiz();
+    await answerRight(1);
+    const word = shownWord();
+    await goBack();
+    expect(isAsking()).toBe(true);
+    await choose(en.cancel);
+    expect(isAsking()).toBe(false);
+    expect(heading('2 of 4')).toBeOnTheScreen();
+    expect(shownWord()).toBe(word);
+  });
+
+  test('asks again after a dismissed sheet, and Exit discards the answers', async () => {
+    const { write } = await startQuiz();
+    await answerRight(1);
+    await goBack();
+    if (isIos) {
+      await choose(en.cancel);
+    } else {
+      // While a modal is open, Android gives Back to it alone.
+      fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+      await settle();
+    }
+    expect(isAsking()).toBe(false);
+    await goBack();
+    await choose(en.quiz.exit);
+    expect(heading('Book 1 · Lesson 1')).toBeOnTheScreen();
+    expect(write).not.toHaveBeenCalled();
+  });
+});
+
+test('going to the background stops the sound, saves at once and discards nothing', async () => {
+  const { saved, player } = await startQuiz();
+  const changeState = (state) =>
+    act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)));
+  const word = shownWord();
+  await press(word.translations.en);
+  fireEvent.press(screen.getByRole('switch', { name: en.word.marked }));
+  expect(player.playing()).toBe(word.audioFile);
+  expect(saved().wordStates.size).toBe(0);
+
+  await changeState('background');
+  expect(player.playing()).toBeUndefined();
+  expect(saved().wordStates.get(word.id).marked).toBe(true);
+
+  await changeState('active');
+  await press(en.next);
+  await answerRight(3);
+  expect(screen.getByText('4/4')).toBeOnTheScreen();
+});

@@ -1,0 +1,55 @@
+// Makes Jest resemble a phone: real class styles, stand-ins for native modules, and no console output allowed.
+
+import { cleanup } from '@testing-library/react-native';
+
+jest.mock('expo-localization', () => ({ getLocales: jest.fn() }));
+jest.mock('expo-system-ui', () => ({ setBackgroundColorAsync: async () => {} }));
+jest.mock('expo-font', () => ({ isLoaded: () => true }));
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native/Libraries/Utilities/NativeAppearance', () => {
+  const events = jest.requireActual('react-native/Libraries/EventEmitter/RCTDeviceEventEmitter').default;
+  let colorScheme = 'light';
+  return {
+    __esModule: true,
+    default: {
+      addListener: () => {},
+      removeListeners: () => {},
+      getColorScheme: () => colorScheme,
+      setColorScheme: (scheme) => {
+        colorScheme = scheme === 'unspecified' ? 'light' : scheme;
+        void Promise.resolve().then(() => events.emit('appearanceChanged', { colorScheme }));
+      },
+    },
+  };
+});
+
+// As Metro does, hand out the components that understand className. They load first, to wrap the real ones.
+const reactNative = jest.requireActual('react-native');
+const { ActivityIndicator, FlatList, Pressable, ScrollView, Text, View } = jest.requireActual(
+  'react-native-css/components',
+);
+const styled = { ActivityIndicator, FlatList, Pressable, ScrollView, Text, View };
+jest.doMock(
+  'react-native',
+  () => new Proxy(reactNative, { get: (real, name) => styled[name] ?? real[name] }),
+);
+jest
+  .requireActual('react-native-css/native-internal')
+  .StyleCollection.inject(JSON.parse(process.env.PHONE_STYLES));
+
+const CONSOLE_METHODS = ['log', 'warn', 'error'] as const;
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  jest.useFakeTimers();
+  CONSOLE_METHODS.forEach((method) => jest.spyOn(console, method).mockImplementation(() => {}));
+});
+
+afterEach(() => {
+  cleanup();
+  jest.clearAllTimers();
+  expect(CONSOLE_METHODS.flatMap((method) => jest.mocked(console[method]).mock.calls)).toEqual([]);
+});
