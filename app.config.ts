@@ -5,6 +5,9 @@ import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 import palette from './src/styles/palette.json';
 
+// The stores want a higher one for every upload.
+const BUILD_NUMBER = 1;
+
 const isDevelopment = process.env.APP_VARIANT === 'development';
 const appId = isDevelopment ? 'app.arabicvocabulary.trainer.dev' : 'app.arabicvocabulary.trainer';
 
@@ -29,6 +32,7 @@ const config: ExpoConfig = {
   updates: { enabled: false },
   ios: {
     bundleIdentifier: appId,
+    buildNumber: String(BUILD_NUMBER),
     config: { usesNonExemptEncryption: false },
     infoPlist: {
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: isDevelopment },
@@ -36,6 +40,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: appId,
+    versionCode: BUILD_NUMBER,
     allowBackup: true,
     predictiveBackGestureEnabled: false,
     blockedPermissions: blockedPermissions.map((name) => `android.permission.${name}`),
