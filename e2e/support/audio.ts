@@ -64,3 +64,26 @@ export async function tapToHear(control: Locator, clip: { audioFile: string }): 
   await control.click();
   await expectHeard(page, clip, since);
 }
+
+export async function soundingFiles(page: Page): Promise<string[]> {
+  return (await plays(page)).filter((play) => play.isSounding).map((play) => play.audioFile);
+}
+
+/** What a browser tells a page that goes to the background, or comes back. */
+export async function setVisibility(page: Page, state: DocumentVisibilityState): Promise<void> {
+  await page.evaluate((value) => {
+    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, state);
+}
+
+/** Makes every clip play on and on, so that only the app can have ended it. */
+export async function loopClips(page: Page): Promise<void> {
+  await page.addInitScript(() => {
+    const original = HTMLMediaElement.prototype.play;
+    HTMLMediaElement.prototype.play = function (this: HTMLMediaElement) {
+      this.loop = true;
+      return original.call(this);
+    };
+  });
+}

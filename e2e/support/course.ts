@@ -39,3 +39,6 @@ export const idsOf = (some: Word[]): string[] => some.map((word) => word.id).sor
 export function lessonName({ bookId, number }: Lesson): RegExp {
   return new RegExp(`${books.find(({ id }) => id === bookId)?.titles.en}\\W+Lesson ${number}(?!\\d)`);
 }
+
+/** Its quiz asks every word, at the default count. */
+export const shortLesson = lessonWhere(({ wordIds }) => wordIds.length >= 5 && wordIds.length <= 9);

@@ -8,6 +8,7 @@ import { DEFAULT_SETTINGS, type Settings } from '@/models/settings';
 import type { WordState } from '@/models/word-state';
 
 const KEY = 'progress.json';
+const PAST_SAVE_DELAY_MS = 60;
 
 export type Progress = { settings: Settings; wordStates: WordState[]; quizRecords: QuizRecord[] };
 export type Seed = Partial<Omit<Progress, 'settings'>> & { settings?: Partial<Settings> };
@@ -46,7 +47,9 @@ export async function launch(page: Page, seed: Seed = {}): Promise<void> {
   await page.goto('/');
 }
 
+/** The app saves on a short timer. A longer one in the same page fires after it, however slow the machine. */
 export async function saved(page: Page): Promise<Progress> {
+  await page.evaluate((delay) => new Promise((resolve) => setTimeout(resolve, delay)), PAST_SAVE_DELAY_MS);
   return JSON.parse(await page.evaluate((key) => localStorage.getItem(key) ?? 'null', KEY));
 }
 

@@ -86,3 +86,12 @@ export async function drag(target: Locator, distance: number): Promise<void> {
   await mouse.move(x + distance / 2, y, { steps: 10 });
   await mouse.up();
 }
+
+export async function quizLesson(page: Page, lesson: Lesson): Promise<void> {
+  await openLesson(page, lesson);
+  await button(page, en.quiz.thisLesson).click();
+}
+
+export async function openSettings(page: Page): Promise<void> {
+  await page.getByRole('tab', { name: en.settings.title }).click();
+}
