@@ -22,7 +22,7 @@ export function ArabicText({
 }: ArabicTextProps): ReactElement {
   return (
     <Text
-      className={`px-1 ${TONE_CLASSES[tone]} ${isCentered ? 'text-center' : 'text-right'} ${className}`}
+      className={`min-w-0 px-1 ${TONE_CLASSES[tone]} ${isCentered ? 'text-center' : 'text-right'} ${className}`}
       style={ARABIC_STYLES[size]}
       maxFontSizeMultiplier={MAX_ARABIC_SCALE[size]}
       {...IN_ARABIC}

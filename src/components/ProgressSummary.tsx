@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useMenus } from '@/context/presentation-context';
+import { useIsCramped } from '@/hooks/use-is-cramped';
 import { useKnownCount } from '@/hooks/use-records';
 import { percent } from '@/models/progress';
 
@@ -14,14 +15,15 @@ type ProgressSummaryProps = { title: ReactNode; wordIds: readonly string[]; deta
 
 export function ProgressSummary({ title, wordIds, detail }: ProgressSummaryProps): ReactElement {
   const menus = useMenus();
+  const isCramped = useIsCramped();
   const known = useKnownCount(wordIds);
   const isReview = wordIds.length === 0;
   const share = percent(known, wordIds.length);
   const counts = isReview ? menus.reviewLesson : menus.knownOf(known, wordIds.length);
   return (
     <View className="gap-1">
-      <View className="flex-row items-center gap-2">
-        <Label size="title" className="flex-1 font-bold">
+      <View className={`flex-row items-center justify-between gap-x-2 ${isCramped ? 'flex-wrap' : ''}`}>
+        <Label size="title" className="shrink font-bold">
           {title}
         </Label>
         {isReview ? null : <Label size="caption" tone="soft">{`${share}%`}</Label>}

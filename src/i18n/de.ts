@@ -39,8 +39,8 @@ export const de: Menus = {
   list: {
     playAll: 'Alle abspielen',
     stop: 'Stopp',
-    hideTranslations: 'Deutsch verbergen',
-    showTranslations: 'Deutsch anzeigen',
+    hideTranslations: 'Übersetzung aus',
+    showTranslations: 'Übersetzung ein',
     tapToReveal: 'Zum Aufdecken tippen',
     sort: 'Sortierung',
     orders: { lesson: 'Nach Lektion', date: 'Nach Datum' },

@@ -39,9 +39,9 @@ export const fr: Menus = {
   list: {
     playAll: 'Tout écouter',
     stop: 'Arrêter',
-    hideTranslations: 'Masquer le français',
-    showTranslations: 'Afficher le français',
-    tapToReveal: 'Touchez pour afficher',
+    hideTranslations: 'Sans traduction',
+    showTranslations: 'Avec traduction',
+    tapToReveal: 'Touchez pour voir',
     sort: 'Tri',
     orders: { lesson: 'Par leçon', date: 'Par date d’ajout' },
     remove: 'Retirer des mots difficiles',

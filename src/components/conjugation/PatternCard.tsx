@@ -16,7 +16,7 @@ import { ColoredPieces } from './ColoredPieces';
 function withArabicRuns(sentence: string): ReactNode {
   return scriptRuns(sentence).map(({ text, isArabic }, index) =>
     isArabic ? (
-      <ArabicText key={index} size="inline">
+      <ArabicText key={index} size="note">
         {text}
       </ArabicText>
     ) : (
@@ -27,7 +27,7 @@ function withArabicRuns(sentence: string): ReactNode {
 
 export function PatternCard({ verb }: { verb: ConjugationVerb }): ReactElement {
   return (
-    <View className="rounded-card bg-surface px-3.5 pb-3.5 pt-1">
+    <View className="rounded-card bg-surface px-3.5 pb-2 pt-1">
       <View className="flex-row flex-wrap items-center gap-x-2">
         <View className="max-w-full pt-1.5">
           <Label size="title" className="font-bold">
@@ -41,7 +41,7 @@ export function PatternCard({ verb }: { verb: ConjugationVerb }): ReactElement {
           <ColoredPieces pieces={rootPieces(verb.root)} />
         </ArabicText>
       </View>
-      <Label testID="pattern-note">
+      <Label testID="pattern-note" size="note">
         <Translated texts={verb.patternNote} render={withArabicRuns} />
       </Label>
     </View>

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { useLang, useMenus } from '@/context/presentation-context';
 import { useServices } from '@/context/services-context';
+import { useIsCramped } from '@/hooks/use-is-cramped';
 import type { Book } from '@/models/content';
 import { localize } from '@/models/language';
 import { checkedState } from '@/models/selection';
@@ -20,6 +21,7 @@ export function BookBranch({ book, selected, onToggle }: BookBranchProps): React
   const { catalog } = useServices();
   const menus = useMenus();
   const title = localize(book.titles, useLang()).text;
+  const isCramped = useIsCramped();
   const [isOpen, setIsOpen] = useState(false);
   const lessons = catalog.lessonsOf(book.id);
   const quizzableIds = lessons.filter((lesson) => lesson.wordIds.length > 0).map((lesson) => lesson.id);
@@ -47,7 +49,7 @@ export function BookBranch({ book, selected, onToggle }: BookBranchProps): React
         <GroupRow
           key={id}
           kind="checkbox"
-          className="ml-4"
+          className={isCramped ? '' : 'ml-4'}
           label={<Translated texts={titles} render={(text) => `${number}. ${text}`} />}
           value={wordIds.length > 0 ? menus.words(wordIds.length) : menus.reviewLesson}
           disabled={wordIds.length === 0}

@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useMenus } from '@/context/presentation-context';
-import { useIsCramped } from '@/hooks/use-is-cramped';
 import type { Word } from '@/models/content';
 import type { Verdict } from '@/models/quiz-session';
 
@@ -40,46 +39,45 @@ function VerdictNote({
       <Translated texts={word.translations} />
     </Label>
   ) : (
-    <ArabicText size="inline">{word.arabic}</ArabicText>
+    <ArabicText size="inline" className="shrink">
+      {word.arabic}
+    </ArabicText>
   );
   return (
-    <>
-      <View className={`flex-row items-center gap-1 ${isArabic ? '' : 'justify-end'}`}>
+    <View className={isArabic ? 'shrink py-1' : 'shrink flex-row flex-wrap items-center justify-end gap-x-2'}>
+      <View className="shrink flex-row items-center gap-1">
         <Icon name={isRight ? 'tick' : 'cross'} color={tone} size={18} />
         <Label size="caption" tone={tone} className="shrink font-semibold">
           {isRight ? quiz.correctAnswer : quiz.wrong}
         </Label>
       </View>
       {isRight ? null : truth}
-    </>
+    </View>
   );
 }
 
 export function Choice({ word, isArabic, verdict, onPress }: ChoiceProps): ReactElement {
-  const isCramped = useIsCramped();
   const tone = verdict === 'passedOver' ? 'soft' : 'ink';
-  const row = isArabic ? 'flex-row-reverse items-center' : 'flex-row items-center';
-  const fill = isCramped ? '' : 'flex-1';
+  const row = isArabic ? 'flex-row-reverse' : 'flex-row';
   return (
     <Tappable
       testID="quiz-choice"
       disabled={verdict !== 'open'}
       onPress={onPress}
-      className={`min-h-18 justify-center gap-x-2 rounded-card border px-3.5 py-1 ${isCramped ? '' : row} ${BOXES[verdict]}`}
+      // The verdict goes under a choice that leaves it no room, so that it never squeezes a word.
+      className={`min-h-18 flex-wrap content-center items-center justify-end gap-x-2 rounded-card border px-3.5 py-0.5 ${row} ${BOXES[verdict]}`}
     >
       {isArabic ? (
-        <ArabicText size="row" tone={tone} className={fill}>
+        <ArabicText size="row" tone={tone} className="shrink grow">
           {word.arabic}
         </ArabicText>
       ) : (
-        <Label size="title" tone={tone} className={`font-medium ${fill}`}>
+        <Label size="title" tone={tone} className="shrink grow font-medium">
           <Translated texts={word.translations} />
         </Label>
       )}
       {verdict === 'right' || verdict === 'wrong' ? (
-        <View className={isCramped ? '' : 'max-w-[45%]'}>
-          <VerdictNote word={word} isArabic={isArabic} isRight={verdict === 'right'} />
-        </View>
+        <VerdictNote word={word} isArabic={isArabic} isRight={verdict === 'right'} />
       ) : null}
     </Tappable>
   );

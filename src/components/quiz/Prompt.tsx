@@ -20,7 +20,11 @@ type PromptProps = { word: Word; direction: Direction; isAnswered: boolean };
 function Cue({ word, direction, isAnswered }: PromptProps): ReactElement {
   const isClipBroken = useIsClipBroken(word.audioFile);
   if (direction === 'tr2ar') {
-    return <WordMeaning word={word} />;
+    return (
+      <View className="py-3">
+        <WordMeaning word={word} />
+      </View>
+    );
   }
   if (direction === 'audio2tr' && !isAnswered && !isClipBroken) {
     return (

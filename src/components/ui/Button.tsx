@@ -9,7 +9,7 @@ import type { IconName } from './icon-names';
 import { Label, type Tone } from './Label';
 import { Tappable, type TappableProps } from './Tappable';
 
-const FRAME = 'min-h-12 rounded-card border px-3 py-2';
+const FRAME = 'min-h-12 rounded-card border p-2';
 
 const LOOKS = {
   filled: { box: `${FRAME} border-fill bg-fill`, tone: 'onfill' },

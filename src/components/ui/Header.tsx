@@ -11,7 +11,7 @@ export function Header({ title, leading, trailing }: HeaderProps): ReactElement 
   return (
     <View className="min-h-14 flex-row items-center border-b border-line px-1.5 py-1">
       <View className="w-11">{leading}</View>
-      <Label role="heading" size="title" className="flex-1 text-center font-bold">
+      <Label role="heading" size="bar" className="flex-1 text-center font-bold">
         {title}
       </Label>
       <View className="w-11">{trailing}</View>

@@ -21,7 +21,8 @@ export type LabelProps = Omit<TextProps, 'style'> & { size?: TextSize; tone?: To
 export function Label({ size = 'body', tone = 'ink', className = '', ...text }: LabelProps): ReactElement {
   return (
     <Text
-      className={`${TONE_CLASSES[tone]} ${className}`}
+      // A browser would let a long word widen its box. A phone never does.
+      className={`min-w-0 ${TONE_CLASSES[tone]} ${className}`}
       style={TEXT_STYLES[size]}
       maxFontSizeMultiplier={MAX_TEXT_SCALE[size]}
       {...text}

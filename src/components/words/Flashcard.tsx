@@ -37,20 +37,23 @@ export function Flashcard({ word, isFlipped, onSwipe }: FlashcardProps): ReactEl
           onPress={() => speaker.say(word.audioFile)}
         >
           <WordHero arabic={word.arabic} />
-          {isFlipped ? (
-            <>
-              <Transliteration isLarge>{word.transliteration}</Transliteration>
-              <WordMeaning word={word} />
-            </>
-          ) : (
-            <View className="items-center">
-              <Icon
-                name={isBroken ? 'speakerOff' : 'speaker'}
-                color={isBroken ? 'soft' : 'brand'}
-                size={28}
-              />
-            </View>
-          )}
+          {/* As high on the front as on the back, so that the Arabic stays in place. */}
+          <View className="min-h-20 gap-2">
+            {isFlipped ? (
+              <>
+                <Transliteration isLarge>{word.transliteration}</Transliteration>
+                <WordMeaning word={word} />
+              </>
+            ) : (
+              <View className="items-center">
+                <Icon
+                  name={isBroken ? 'speakerOff' : 'speaker'}
+                  color={isBroken ? 'soft' : 'brand'}
+                  size={28}
+                />
+              </View>
+            )}
+          </View>
         </Tappable>
         <View className="flex-row justify-center pb-1">
           <TagToggle tag="favorite" wordId={word.id} />

@@ -3,7 +3,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useIsCramped } from '@/hooks/use-is-cramped';
 import type { Spoken } from '@/models/content';
 
 import { ArabicText } from '../ArabicText';
@@ -19,15 +18,14 @@ type FormRowProps = {
 };
 
 export function FormRow({ name, form, arabic = form.arabic }: FormRowProps): ReactElement {
-  const isCramped = useIsCramped();
   return (
     <View testID="form-row" className="flex-row items-center py-1 pl-3.5 pr-1">
-      <View className={isCramped ? 'flex-1 py-2' : 'flex-1 flex-row items-center gap-2'}>
-        <View className={isCramped ? '' : 'max-w-[45%]'}>
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+        <View className="shrink py-1.5">
           <Label>{name}</Label>
           <Transliteration>{form.transliteration}</Transliteration>
         </View>
-        <ArabicText size="row" className={isCramped ? '' : 'flex-1'}>
+        <ArabicText size="row" className="shrink grow">
           {arabic}
         </ArabicText>
       </View>
