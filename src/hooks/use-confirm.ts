@@ -2,10 +2,16 @@
 
 import { useActionSheet } from '@expo/react-native-action-sheet';
 import { useRef } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePalette, useScheme } from '@/context/presentation-context';
 import { TEXT_STYLES } from '@/styles/typography';
+
+import { nameDialog } from './name-dialog';
+
+// The sheet's options have a fixed height, which holds two lines of this size.
+const MAX_OPTION_PX = 21;
 
 export type Confirmation = { title: string; message: string; confirm: string; cancel: string };
 
@@ -13,6 +19,10 @@ export function useConfirm(): (confirmation: Confirmation, onConfirm: () => void
   const { showActionSheetWithOptions } = useActionSheet();
   const palette = usePalette();
   const scheme = useScheme();
+  const optionSize = Math.min(
+    Number(TEXT_STYLES.body.fontSize),
+    MAX_OPTION_PX / useWindowDimensions().fontScale,
+  );
   const { bottom } = useSafeAreaInsets();
   // The sheet would queue a second copy behind the first on a double tap.
   const isOpen = useRef(false);
@@ -22,6 +32,7 @@ export function useConfirm(): (confirmation: Confirmation, onConfirm: () => void
       return;
     }
     isOpen.current = true;
+    nameDialog(title);
     showActionSheetWithOptions(
       {
         title,
@@ -35,7 +46,7 @@ export function useConfirm(): (confirmation: Confirmation, onConfirm: () => void
         containerStyle: { backgroundColor: palette.surface, paddingBottom: bottom },
         titleTextStyle: { ...TEXT_STYLES.title, color: palette.ink, fontWeight: 'bold' },
         messageTextStyle: { ...TEXT_STYLES.body, color: palette.soft },
-        textStyle: { ...TEXT_STYLES.body, color: palette.ink, flexShrink: 1 },
+        textStyle: { fontSize: optionSize, color: palette.ink, flexShrink: 1 },
       },
       (index) => {
         isOpen.current = false;

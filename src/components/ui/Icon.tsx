@@ -2,7 +2,9 @@
 
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import type { FontSource } from 'expo-font';
+import memoize from 'lodash/memoize';
 import type { ReactElement } from 'react';
+import { StyleSheet, Text, type TextStyle } from 'react-native';
 
 import { usePalette } from '@/context/presentation-context';
 
@@ -10,6 +12,19 @@ import { ICONS, type IconProps } from './icon-names';
 
 export const ICON_FONTS: Record<string, FontSource> = MaterialIcons.font;
 
+const glyphStyle = memoize(
+  (fontSize: number, color: string): TextStyle =>
+    StyleSheet.create({
+      glyph: { fontFamily: MaterialIcons.getFontFamily(), fontSize, color, userSelect: 'none' },
+    }).glyph,
+  (fontSize, color) => `${fontSize} ${color}`,
+);
+
+// The font is loaded at launch, so a plain Text does the job of the library's two stateful components.
 export function Icon({ name, color, size = 24 }: IconProps): ReactElement {
-  return <MaterialIcons aria-hidden name={ICONS[name][1]} size={size} color={usePalette()[color]} />;
+  return (
+    <Text aria-hidden allowFontScaling={false} style={glyphStyle(size, usePalette()[color])}>
+      {String.fromCodePoint(Number(MaterialIcons.glyphMap[ICONS[name][1]]))}
+    </Text>
+  );
 }

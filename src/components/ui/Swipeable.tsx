@@ -6,6 +6,8 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { useIsMotionReduced } from '@/context/presentation-context';
 
+import { IsDraggedContext } from './drag-context';
+
 export type SwipeSide = 'left' | 'right';
 
 const START_PX = 12;
@@ -22,11 +24,13 @@ type SwipeableProps = PropsWithChildren<{
 
 export function Swipeable({ onSwipe, cues, children }: SwipeableProps): ReactElement {
   const [offset] = useState(() => new Animated.Value(0));
+  const [isDragged, setIsDragged] = useState(false);
   const duration = useIsMotionReduced() ? 0 : RETURN_MS;
   const pan = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-START_PX, START_PX])
     .failOffsetY([-START_PX * 2, START_PX * 2])
+    .onStart(() => setIsDragged(true))
     .onUpdate(({ translationX }) => {
       offset.setValue(translationX);
     })
@@ -36,6 +40,7 @@ export function Swipeable({ onSwipe, cues, children }: SwipeableProps): ReactEle
         onSwipe(translationX > 0 ? 'right' : 'left');
       }
       Animated.timing(offset, { toValue: 0, duration, useNativeDriver: false }).start();
+      setTimeout(() => setIsDragged(false), RETURN_MS);
     });
 
   return (
@@ -49,7 +54,9 @@ export function Swipeable({ onSwipe, cues, children }: SwipeableProps): ReactEle
         {cues.left}
       </View>
       <GestureDetector gesture={pan} touchAction="pan-y">
-        <Animated.View style={{ transform: [{ translateX: offset }] }}>{children}</Animated.View>
+        <Animated.View style={{ transform: [{ translateX: offset }] }}>
+          <IsDraggedContext value={isDragged}>{children}</IsDraggedContext>
+        </Animated.View>
       </GestureDetector>
     </View>
   );

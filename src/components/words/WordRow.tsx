@@ -4,7 +4,6 @@ import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useMenus } from '@/context/presentation-context';
-import { useIsCramped } from '@/hooks/use-is-cramped';
 import { useLessonName } from '@/hooks/use-lesson-name';
 import { useWordFact } from '@/hooks/use-records';
 import { useSpeakerState } from '@/hooks/use-speaker';
@@ -30,13 +29,10 @@ export type WordRowProps = {
 export const WordRow = memo(function WordRow(props: WordRowProps): ReactElement {
   const { word, onPress, isConcealed, showsLesson, extraControl } = props;
   const menus = useMenus();
-  const isCramped = useIsCramped();
   const lessonName = useLessonName(word.lessonId);
   const isKnown = useWordFact(word.id, 'known');
   const isRecited = useSpeakerState((state) => state.recitedWordId === word.id);
   const status = [isKnown && menus.word.known, showsLesson && lessonName].filter(Boolean).join(' · ');
-  // A phrase needs the whole width.
-  const isStacked = isCramped || word.arabic.split(' ').length > 2;
 
   return (
     <View
@@ -45,10 +41,10 @@ export const WordRow = memo(function WordRow(props: WordRowProps): ReactElement 
     >
       <Tappable
         aria-current={isRecited || undefined}
-        className={isStacked ? 'flex-col-reverse px-3.5 pt-1' : 'flex-row items-center gap-2 px-3.5 pt-1'}
+        className="flex-row flex-wrap-reverse items-center gap-x-2 px-3.5 pt-1"
         onPress={() => onPress(word.id)}
       >
-        <View className={isStacked ? '' : 'max-w-[56%] pt-1.5'}>
+        <View className="shrink pt-1.5">
           {isConcealed ? (
             <Label size="title" tone="brand">
               {menus.list.tapToReveal}
@@ -60,23 +56,25 @@ export const WordRow = memo(function WordRow(props: WordRowProps): ReactElement 
           )}
           <Transliteration>{word.transliteration}</Transliteration>
         </View>
-        <ArabicText size="row" className={isStacked ? '' : 'flex-1'}>
+        <ArabicText size="row" className="shrink grow">
           {word.arabic}
         </ArabicText>
       </Tappable>
       <View className="flex-row flex-wrap items-center justify-end pl-3.5 pr-1">
-        {isKnown ? <Icon name="tick" color="good" size={16} /> : null}
-        <Label
-          size="caption"
-          tone="soft"
-          className={`${isCramped ? 'w-[90%]' : 'flex-1'} ${isKnown ? 'pl-1' : ''}`}
-        >
-          {status}
-        </Label>
-        {extraControl}
-        <TagToggle tag="favorite" wordId={word.id} subject={word.transliteration} />
-        <TagToggle tag="marked" wordId={word.id} subject={word.transliteration} />
-        <SpeakerButton audioFile={word.audioFile} subject={word.transliteration} />
+        {status ? (
+          <View className="shrink grow flex-row items-center gap-1">
+            {isKnown ? <Icon name="tick" color="good" size={16} /> : null}
+            <Label size="caption" tone="soft" className="shrink">
+              {status}
+            </Label>
+          </View>
+        ) : null}
+        <View className="flex-row">
+          {extraControl}
+          <TagToggle tag="favorite" wordId={word.id} subject={word.transliteration} />
+          <TagToggle tag="marked" wordId={word.id} subject={word.transliteration} />
+          <SpeakerButton audioFile={word.audioFile} subject={word.transliteration} />
+        </View>
       </View>
     </View>
   );
