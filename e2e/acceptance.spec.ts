@@ -41,7 +41,6 @@ import {
   text,
   tile,
   verbs,
-  words,
   wordsOf,
   wordsOfBook,
 } from './support';
