@@ -49,7 +49,7 @@ function findLayoutFaults(): string[] {
     if (!parent?.checkVisibility({ opacityProperty: true }) || parent.closest('[aria-hidden=true]')) {
       continue;
     }
-    for (const { 0: word, index } of (node.textContent ?? '').matchAll(/[\p{L}\p{M}\p{N}]+/gu)) {
+    for (const { 0: word, index } of (node.textContent ?? '').matchAll(/[\p{L}\p{M}\p{N}%]+/gu)) {
       const range = new Range();
       range.setStart(node, index);
       range.setEnd(node, index + word.length);

@@ -20,18 +20,26 @@ export function ProgressSummary({ title, wordIds, detail }: ProgressSummaryProps
   const isReview = wordIds.length === 0;
   const share = percent(known, wordIds.length);
   const counts = isReview ? menus.reviewLesson : menus.knownOf(known, wordIds.length);
+  const figure = isReview ? null : <Label size="caption" tone="soft">{`${share}%`}</Label>;
   return (
     <View className="gap-1">
-      <View className={`flex-row items-center justify-between gap-x-2 ${isCramped ? 'flex-wrap' : ''}`}>
-        <Label size="title" className="shrink font-bold">
+      <View className="flex-row items-center gap-2">
+        <Label size="title" className="flex-1 font-bold">
           {title}
         </Label>
-        {isReview ? null : <Label size="caption" tone="soft">{`${share}%`}</Label>}
+        {isCramped ? null : figure}
       </View>
       <Label size="caption" tone="soft" className="pb-1">
         {detail ? `${detail} · ${counts}` : counts}
       </Label>
-      {isReview ? null : <ProgressBar percent={share} />}
+      {isReview ? null : (
+        <View className="flex-row items-center gap-2">
+          <View className="flex-1">
+            <ProgressBar percent={share} />
+          </View>
+          {isCramped ? figure : null}
+        </View>
+      )}
     </View>
   );
 }

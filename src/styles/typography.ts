@@ -23,7 +23,7 @@ const MAX_BAR_PX = 24;
 const ARABIC_LINE_HEIGHT = 2.2;
 
 // A note mixes both scripts. Its lines are all high enough for Arabic, so they are evenly spaced.
-const NOTE_LINE_HEIGHT = 2;
+const NOTE_LINE_HEIGHT = 1.8;
 
 export const MAX_TEXT_SCALE = mapValues(
   TEXT_SIZES,

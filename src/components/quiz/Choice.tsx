@@ -39,7 +39,7 @@ function VerdictNote({
       <Translated texts={word.translations} />
     </Label>
   ) : (
-    <ArabicText size="inline" className="shrink">
+    <ArabicText size="inline" className="-my-1.5 shrink">
       {word.arabic}
     </ArabicText>
   );
@@ -72,7 +72,7 @@ export function Choice({ word, isArabic, verdict, onPress }: ChoiceProps): React
           {word.arabic}
         </ArabicText>
       ) : (
-        <Label size="title" tone={tone} className="shrink grow font-medium">
+        <Label size="title" tone={tone} className="shrink grow py-1.5 font-medium">
           <Translated texts={word.translations} />
         </Label>
       )}
