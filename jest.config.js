@@ -9,7 +9,7 @@ module.exports = {
       ...shared,
       displayName: 'scripts',
       testEnvironment: 'node',
-      roots: ['<rootDir>/scripts'],
+      roots: ['<rootDir>/scripts', '<rootDir>/bench'],
     },
     {
       ...shared,

@@ -12,6 +12,7 @@ import { ICON_FONTS } from '@/components/ui/Icon';
 import { createServices } from '@/context/services';
 import { bundledCatalog } from '@/course/bundled-catalog';
 import { deviceBackend } from '@/storage/device-backend';
+import { applyTheme } from '@/styles/apply-theme';
 import { ARABIC_FONT } from '@/styles/typography';
 
 import { App } from './App';
@@ -27,6 +28,9 @@ const services = createServices({
   catalog: bundledCatalog,
   fetchLexicon: async () => (await importBulk()).bundledLexicon,
 });
+
+// Before the first frame, so that the other theme does not flash.
+applyTheme(services.store.get('settings').theme);
 
 export function DeviceApp(): ReactElement | null {
   const [areFontsLoaded, fontError] = useFonts({ [ARABIC_FONT]: NotoNaskhArabic_400Regular, ...ICON_FONTS });

@@ -6,17 +6,24 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useLayoutEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
 
-import { LangContext, ReducedMotionContext, SchemeContext } from '@/context/presentation-context';
+import {
+  LangContext,
+  ReducedMotionContext,
+  SchemeContext,
+  TextScaleContext,
+} from '@/context/presentation-context';
 import { useSettings } from '@/hooks/use-records';
 import { useSystemReducesMotion } from '@/hooks/use-system-reduces-motion';
 import { declareLanguage } from '@/i18n/declare-language';
 import { langOfDevice } from '@/models/language';
 import { applyTheme } from '@/styles/apply-theme';
 import { PALETTES } from '@/styles/colors';
+import { useSystemTextScale } from '@/styles/text-scale';
 
 export function Presentation({ children }: PropsWithChildren): ReactElement {
   const [{ lang: chosenLang, theme, onboarded }] = useSettings();
   const isMotionReduced = useSystemReducesMotion();
+  const textScale = useSystemTextScale();
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = theme === 'system' ? systemScheme : theme;
   const lang = onboarded ? chosenLang : langOfDevice(getLocales()[0].languageCode);
@@ -29,7 +36,9 @@ export function Presentation({ children }: PropsWithChildren): ReactElement {
     <LangContext value={lang}>
       <SchemeContext value={scheme}>
         <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-        <ReducedMotionContext value={isMotionReduced}>{children}</ReducedMotionContext>
+        <ReducedMotionContext value={isMotionReduced}>
+          <TextScaleContext value={textScale}>{children}</TextScaleContext>
+        </ReducedMotionContext>
       </SchemeContext>
     </LangContext>
   );

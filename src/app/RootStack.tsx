@@ -75,7 +75,12 @@ export function RootStack(): ReactElement {
             <Stack.Screen name="About" component={AboutAppScreen} />
             <Stack.Group screenLayout={guardedWithWords}>
               <Stack.Screen name="Lesson" component={LessonScreen} />
-              <Stack.Screen name="WordList" component={WordListScreen} />
+              {/* From iOS 26 the swipe back spans the screen, and would compete with removing a row. */}
+              <Stack.Screen
+                name="WordList"
+                component={WordListScreen}
+                options={{ fullScreenGestureEnabled: false }}
+              />
               <Stack.Screen name="WordDetail" component={WordDetailScreen} />
               {/* The swipe back of iOS would compete with "I knew it". */}
               <Stack.Screen

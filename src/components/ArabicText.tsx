@@ -3,7 +3,8 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 
-import { ARABIC_STYLES, MAX_ARABIC_SCALE, type ArabicSize } from '@/styles/typography';
+import { useTypography } from '@/context/presentation-context';
+import type { ArabicSize } from '@/styles/typography';
 
 import { TONE_CLASSES, type Tone } from './ui/Label';
 
@@ -23,8 +24,8 @@ export function ArabicText({
   return (
     <Text
       className={`min-w-0 px-1 ${TONE_CLASSES[tone]} ${isCentered ? 'text-center' : 'text-right'} ${className}`}
-      style={ARABIC_STYLES[size]}
-      maxFontSizeMultiplier={MAX_ARABIC_SCALE[size]}
+      style={useTypography().arabic[size]}
+      allowFontScaling={false}
       {...IN_ARABIC}
       {...text}
     />

@@ -5,8 +5,8 @@ import { useRef } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { usePalette, useScheme } from '@/context/presentation-context';
-import { TEXT_STYLES } from '@/styles/typography';
+import { usePalette, useScheme, useTypography } from '@/context/presentation-context';
+import type { TextSize } from '@/styles/typography';
 
 import { nameDialog } from './name-dialog';
 
@@ -19,10 +19,11 @@ export function useConfirm(): (confirmation: Confirmation, onConfirm: () => void
   const { showActionSheetWithOptions } = useActionSheet();
   const palette = usePalette();
   const scheme = useScheme();
-  const optionSize = Math.min(
-    Number(TEXT_STYLES.body.fontSize),
-    MAX_OPTION_PX / useWindowDimensions().fontScale,
-  );
+  const { text } = useTypography();
+  // The phone enlarges the sheet's text by itself.
+  const { fontScale } = useWindowDimensions();
+  const sized = (size: TextSize, max = Infinity): number =>
+    Math.min(Number(text[size].fontSize), max) / fontScale;
   const { bottom } = useSafeAreaInsets();
   // The sheet would queue a second copy behind the first on a double tap.
   const isOpen = useRef(false);
@@ -44,9 +45,9 @@ export function useConfirm(): (confirmation: Confirmation, onConfirm: () => void
         userInterfaceStyle: scheme,
         destructiveColor: palette.bad,
         containerStyle: { backgroundColor: palette.surface, paddingBottom: bottom },
-        titleTextStyle: { ...TEXT_STYLES.title, color: palette.ink, fontWeight: 'bold' },
-        messageTextStyle: { ...TEXT_STYLES.body, color: palette.soft },
-        textStyle: { fontSize: optionSize, color: palette.ink, flexShrink: 1 },
+        titleTextStyle: { fontSize: sized('title'), color: palette.ink, fontWeight: 'bold' },
+        messageTextStyle: { fontSize: sized('body'), color: palette.soft },
+        textStyle: { fontSize: sized('body', MAX_OPTION_PX), color: palette.ink, flexShrink: 1 },
       },
       (index) => {
         isOpen.current = false;

@@ -2,11 +2,10 @@
 
 import { useWindowDimensions } from 'react-native';
 
-import { MANUAL_TEXT_SCALE } from '@/styles/text-scale';
+import { useTextScale } from '@/context/presentation-context';
 
 const NARROWEST_ROOMY_WIDTH = 300;
 
 export function useIsCramped(): boolean {
-  const { width, fontScale } = useWindowDimensions();
-  return width / (fontScale * MANUAL_TEXT_SCALE) < NARROWEST_ROOMY_WIDTH;
+  return useWindowDimensions().width / useTextScale() < NARROWEST_ROOMY_WIDTH;
 }

@@ -12,7 +12,7 @@ import { openLesson, press, renderApp, settle } from '@/testing/render-app';
 
 import { applyTheme } from './apply-theme';
 import { PALETTES } from './colors';
-import { ARABIC_STYLES } from './typography';
+import { typographyAt } from './typography';
 
 const stylesheet = JSON.parse(process.env.PHONE_STYLES);
 
@@ -92,7 +92,7 @@ test('the theme of Settings reaches the phone and the open screen', async () => 
 test('Arabic keeps both its classes and its style', () => {
   render(<ArabicText size="row">أُمٌّ</ArabicText>);
   expect(screen.getByText('أُمٌّ')).toHaveStyle({
-    ...ARABIC_STYLES.row,
+    ...typographyAt(1).arabic.row,
     textAlign: 'right',
     color: PALETTES.light.ink,
   });

@@ -1,3 +1,7 @@
-// Phones enlarge text by themselves.
+// How much the learner has enlarged the phone's text.
 
-export const MANUAL_TEXT_SCALE: number = 1;
+import { useWindowDimensions } from 'react-native';
+
+export function useSystemTextScale(): number {
+  return useWindowDimensions().fontScale;
+}

@@ -1,6 +1,8 @@
-// Browsers leave px text alone, so the app applies their font size setting, as a phone would.
+// How much the learner has enlarged the browser's text.
 
 const DEFAULT_ROOT_PX = 16;
+const scale = parseFloat(getComputedStyle(document.documentElement).fontSize) / DEFAULT_ROOT_PX;
 
-export const MANUAL_TEXT_SCALE: number =
-  parseFloat(getComputedStyle(document.documentElement).fontSize) / DEFAULT_ROOT_PX;
+export function useSystemTextScale(): number {
+  return scale;
+}

@@ -1,9 +1,8 @@
 // Text sizes and the Arabic typeface.
 
 import mapValues from 'lodash/mapValues';
+import memoize from 'lodash/memoize';
 import { StyleSheet, type TextStyle } from 'react-native';
-
-import { MANUAL_TEXT_SCALE } from './text-scale';
 
 export const ARABIC_FONT = 'NotoNaskhArabic';
 
@@ -25,33 +24,19 @@ const ARABIC_LINE_HEIGHT = 2.2;
 // A note mixes both scripts. Its lines are all high enough for Arabic, so they are evenly spaced.
 const NOTE_LINE_HEIGHT = 1.8;
 
-export const MAX_TEXT_SCALE = mapValues(
-  TEXT_SIZES,
-  (size, name) => (name === 'bar' ? MAX_BAR_PX : MAX_TEXT_PX) / size,
-);
-export const MAX_ARABIC_SCALE = mapValues(ARABIC_SIZES, (size) => MAX_ARABIC_PX / size);
+export type Typography = { text: Record<TextSize, TextStyle>; arabic: Record<ArabicSize, TextStyle> };
 
-function textPx(name: TextSize): number {
-  return TEXT_SIZES[name] * Math.min(MANUAL_TEXT_SCALE, MAX_TEXT_SCALE[name]);
-}
-
-const NOTE_LINE_PX = textPx('note') * NOTE_LINE_HEIGHT;
-
-export const TEXT_STYLES = StyleSheet.create(
-  mapValues(TEXT_SIZES, (_size, name): TextStyle => ({
-    fontSize: textPx(name as TextSize),
-    ...(name === 'note' ? { lineHeight: NOTE_LINE_PX } : {}),
-  })),
-);
-
-export const ARABIC_STYLES = StyleSheet.create(
-  mapValues(ARABIC_SIZES, (size, name): TextStyle => {
-    const fontSize = Math.min(size * MANUAL_TEXT_SCALE, MAX_ARABIC_PX);
-    return {
-      fontFamily: ARABIC_FONT,
-      fontSize,
-      lineHeight: name === 'note' ? NOTE_LINE_PX : Math.ceil(fontSize * ARABIC_LINE_HEIGHT),
-      writingDirection: 'rtl',
-    };
-  }),
-);
+/** The app enlarges text itself: Android scales a line height apart from its font, which clips vowel marks. */
+export const typographyAt = memoize((scale: number): Typography => {
+  const noteLine = Math.min(TEXT_SIZES.note * scale, MAX_TEXT_PX) * NOTE_LINE_HEIGHT;
+  const text = mapValues(TEXT_SIZES, (size, name): TextStyle => ({
+    fontSize: Math.min(size * scale, name === 'bar' ? MAX_BAR_PX : MAX_TEXT_PX),
+    ...(name === 'note' ? { lineHeight: noteLine } : {}),
+  }));
+  const arabic = mapValues(ARABIC_SIZES, (size, name): TextStyle => {
+    const fontSize = Math.min(size * scale, MAX_ARABIC_PX);
+    const lineHeight = name === 'note' ? noteLine : Math.ceil(fontSize * ARABIC_LINE_HEIGHT);
+    return { fontFamily: ARABIC_FONT, fontSize, lineHeight, writingDirection: 'rtl' };
+  });
+  return { text: StyleSheet.create(text), arabic: StyleSheet.create(arabic) };
+});

@@ -15,8 +15,8 @@ const CREDITS = [
   ['voice', 'Taha Zerrouki, Oussama Heminna, Karim Hemina (GPL-3.0)'],
   ['recordings', 'Arabic Speech Corpus, Nawar Halabi (CC BY 4.0)'],
   ['font', 'Noto Naskh Arabic, © The Noto Project Authors (SIL OFL 1.1)'],
-  ['wordLists', 'fadhil89-git, aramb-dev, arifgov'],
-  ['dictionaries', 'ElixirFM (Otakar Smrž), Arramooz, Qutrub (Taha Zerrouki)'],
+  ['wordLists', 'fadhil89-git, aramb-dev, arifgov, syedwhussain-sketch'],
+  ['dictionaries', 'ElixirFM (Otakar Smrž), Arramooz, Qutrub (Taha Zerrouki), Open Multilingual Wordnet'],
 ] as const;
 
 export function AboutAppScreen(): ReactElement {

@@ -3,7 +3,8 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 
-import { MAX_TEXT_SCALE, TEXT_STYLES, type TextSize } from '@/styles/typography';
+import { useTypography } from '@/context/presentation-context';
+import type { TextSize } from '@/styles/typography';
 
 export const TONE_CLASSES = {
   ink: 'text-ink',
@@ -23,8 +24,8 @@ export function Label({ size = 'body', tone = 'ink', className = '', ...text }: 
     <Text
       // A browser would let a long word widen its box. A phone never does.
       className={`min-w-0 ${TONE_CLASSES[tone]} ${className}`}
-      style={TEXT_STYLES[size]}
-      maxFontSizeMultiplier={MAX_TEXT_SCALE[size]}
+      style={useTypography().text[size]}
+      allowFontScaling={false}
       {...text}
     />
   );
