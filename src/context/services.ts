@@ -37,7 +37,7 @@ export function createServices({ backend, player, catalog, fetchLexicon }: Parts
   const notify = (notice: Notice): void => toast.setState({ notice }, true);
 
   const store = openStore(backend, notify);
-  const wordStates = withoutWithdrawnWords(store.get('wordStates'), catalog.positions);
+  const wordStates = withoutWithdrawnWords(store.get('wordStates'), catalog.wordIds);
   if (wordStates !== store.get('wordStates')) {
     store.set({ wordStates });
   }

@@ -8,7 +8,7 @@ const { words } = bundledLexicon;
 test('the outline and the words agree on order, books and lessons', () => {
   const inBooks = bundledCatalog.books.flatMap((book) => bundledCatalog.wordIdsOf(book.id));
   expect(inBooks).toEqual(idsOf(words));
-  expect(inBooks.map((wordId) => bundledCatalog.positions.get(wordId))).toEqual([...words.keys()]);
+  expect([...bundledCatalog.wordIds]).toEqual(inBooks);
   expect(bundledCatalog.wordIdsIn([101, 203])).toEqual(
     idsOf(words.filter(({ lessonId }) => lessonId === 101 || lessonId === 203)),
   );

@@ -13,8 +13,8 @@ export type Catalog = {
   lessonsOf: (bookId: number) => readonly Lesson[];
   wordIdsOf: (bookId: number) => readonly string[];
   wordIdsIn: (lessonIds: readonly number[]) => string[];
-  /** Each word id's place in the whole course. */
-  positions: ReadonlyMap<string, number>;
+  /** Of the whole course, in its order. */
+  wordIds: ReadonlySet<string>;
 };
 
 export function createCatalog(books: readonly Book[], lessons: readonly Lesson[]): Catalog {
@@ -27,6 +27,6 @@ export function createCatalog(books: readonly Book[], lessons: readonly Lesson[]
     lessonsOf,
     wordIdsOf: memoize((bookId: number) => lessonsOf(bookId).flatMap(({ wordIds }) => wordIds)),
     wordIdsIn: (lessonIds) => lessonIds.flatMap((lessonId) => lesson(lessonId).wordIds),
-    positions: new Map(lessons.flatMap(({ wordIds }) => wordIds).map((wordId, place) => [wordId, place])),
+    wordIds: new Set(lessons.flatMap(({ wordIds }) => wordIds)),
   };
 }

@@ -78,7 +78,7 @@ describe.each(DIRECTIONS)('every shipped word, asked as %s', (direction) => {
   }
 
   test.each(LANGS)('gets a fair question in %s', (lang) => {
-    expect(new Set(questions.map(({ word }) => word.id)).size).toBe(bundledCatalog.positions.size);
+    expect(new Set(questions.map(({ word }) => word.id)).size).toBe(bundledCatalog.wordIds.size);
     expect(questions.flatMap((question) => faultsOf(question, lang))).toEqual([]);
   });
 

@@ -25,10 +25,10 @@ export function useListedWords(kind: ListKind, order: ListOrder): ListedWords {
 
   return {
     shownIds: useMemo(
-      () => sortedWordIds(shown, kind, order, catalog.positions),
+      () => sortedWordIds(shown, kind, order, catalog.wordIds),
       [shown, kind, order, catalog],
     ),
-    currentIds: () => sortedWordIds(store.get('wordStates'), kind, order, catalog.positions),
+    currentIds: () => sortedWordIds(store.get('wordStates'), kind, order, catalog.wordIds),
     removeDifficult: (wordId) => {
       changeWords([wordId], withoutProgress);
       refresh();

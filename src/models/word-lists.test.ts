@@ -20,14 +20,14 @@ describe.each([
   ['favorites', (date) => ({ favorite: true, favoritedAt: date })],
   ['difficult', (date) => ({ difficulty: 2, difficultAt: date })],
 ])('the order of %s', (kind, since) => {
-  const positions = new Map(['z', 'y', 'x', 'w'].map((wordId, place) => [wordId, place]));
+  const course = ['z', 'y', 'untouched', 'x', 'w'];
   const states = statesOf({ w: since(TUESDAY), x: since(MONDAY), y: since(MONDAY), z: since(undefined) });
 
   test('by lesson follows the course, not the ids', () => {
-    expect(sortedWordIds(states, kind, 'lesson', positions)).toEqual(['z', 'y', 'x', 'w']);
+    expect(sortedWordIds(states, kind, 'lesson', course)).toEqual(['z', 'y', 'x', 'w']);
   });
 
   test('by date is newest first, with ties in course order and undated words last', () => {
-    expect(sortedWordIds(states, kind, 'date', positions)).toEqual(['w', 'y', 'x', 'z']);
+    expect(sortedWordIds(states, kind, 'date', course)).toEqual(['w', 'y', 'x', 'z']);
   });
 });

@@ -38,10 +38,16 @@ export function sortedWordIds(
   states: WordStates,
   kind: ListKind,
   order: ListOrder,
-  coursePositions: ReadonlyMap<string, number>,
+  courseWordIds: Iterable<string>,
 ): string[] {
-  const byCourse = (state: WordState): number | undefined => coursePositions.get(state.wordId);
-  const newestFirst = (state: WordState): number => -new Date(MEMBERSHIP[kind].since(state) ?? 0).getTime();
-  const sorted = sortBy(members(states, kind), order === 'date' ? [newestFirst, byCourse] : [byCourse]);
-  return sorted.map((state) => state.wordId);
+  const { includes, since } = MEMBERSHIP[kind];
+  const byLesson: WordState[] = [];
+  for (const wordId of courseWordIds) {
+    const state = states.get(wordId);
+    if (state && includes(state)) {
+      byLesson.push(state);
+    }
+  }
+  const newestFirst = (state: WordState): number => -new Date(since(state) ?? 0).getTime();
+  return (order === 'date' ? sortBy(byLesson, newestFirst) : byLesson).map((state) => state.wordId);
 }

@@ -87,7 +87,7 @@ export function withoutTags(state: WordState): WordState {
 }
 
 /** An empty course means that the content failed to load, not that every word was withdrawn. */
-export function withoutWithdrawnWords(states: WordStates, course: ReadonlyMap<string, unknown>): WordStates {
+export function withoutWithdrawnWords(states: WordStates, course: ReadonlySet<string>): WordStates {
   const withdrawn = course.size === 0 ? [] : [...states.keys()].filter((wordId) => !course.has(wordId));
   return withdrawn.length === 0 ? states : changeWords(states, withdrawn, ({ wordId }) => untouched(wordId));
 }
