@@ -4,14 +4,12 @@ import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import { useTypography } from '@/context/presentation-context';
+import { IN_ARABIC } from '@/i18n/declare-language';
 import type { ArabicSize } from '@/styles/typography';
 
 import { TONE_CLASSES, type Tone } from './ui/Label';
 
 type ArabicTextProps = Omit<TextProps, 'style'> & { size: ArabicSize; tone?: Tone; isCentered?: boolean };
-
-// The first is for VoiceOver and the second for browsers.
-const IN_ARABIC = { accessibilityLanguage: 'ar', lang: 'ar' };
 
 /** Give it a box wider than its text: Android clips a letter in one that hugs it. */
 export function ArabicText({
