@@ -2,26 +2,31 @@
 
 import type { ReactElement } from 'react';
 
+import { LessonTitle } from '@/components/LessonTitle';
 import { ProgressCard } from '@/components/ProgressCard';
 import { Screen } from '@/components/Screen';
 import { Translated } from '@/components/Translated';
 import { Page } from '@/components/ui/Page';
 import { useServices } from '@/context/services-context';
 import type { ScreenProps } from '@/hooks/routes';
+import { useFirstScreenful } from '@/hooks/use-first-screenful';
+
+const LESSONS_IN_VIEW = 9;
 
 export function BookScreen({ route, navigation }: ScreenProps<'Book'>): ReactElement {
   const { catalog } = useServices();
   const { bookId } = route.params;
+  const lessons = useFirstScreenful(catalog.lessonsOf(bookId), LESSONS_IN_VIEW);
   return (
     <Screen title={<Translated texts={catalog.book(bookId).titles} />}>
       <Page>
-        {catalog.lessonsOf(bookId).map(({ id, number, titles, wordIds }) => (
+        {lessons.map((lesson) => (
           <ProgressCard
-            key={id}
+            key={lesson.id}
             testID="lesson-row"
-            title={<Translated texts={titles} render={(text) => `${number}. ${text}`} />}
-            wordIds={wordIds}
-            onPress={() => navigation.navigate('Lesson', { lessonId: id })}
+            title={<LessonTitle lesson={lesson} />}
+            wordIds={lesson.wordIds}
+            onPress={() => navigation.navigate('Lesson', { lessonId: lesson.id })}
           />
         ))}
       </Page>

@@ -12,10 +12,13 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { FormRow } from '@/components/words/FormRow';
 import { useMenus } from '@/context/presentation-context';
 import type { ScreenProps } from '@/hooks/routes';
+import { useFirstScreenful } from '@/hooks/use-first-screenful';
 import { useLexicon } from '@/hooks/use-lexicon';
 import { TENSES, type Tense } from '@/models/content';
 import { PRONOUNS } from '@/models/pronouns';
 import { splitAtRoot } from '@/models/root-letters';
+
+const FORMS_IN_VIEW = 6;
 
 export function ConjugationScreen({ route }: ScreenProps<'Conjugation'>): ReactElement {
   const { conjugation } = useMenus();
@@ -23,6 +26,7 @@ export function ConjugationScreen({ route }: ScreenProps<'Conjugation'>): ReactE
   const verbIds = lexicon.verbs.map((verb) => verb.id);
   const [verbId, setVerbId] = useState(route.params?.verbId ?? verbIds[0] ?? '');
   const [tense, setTense] = useState<Tense>('past');
+  const forms = useFirstScreenful(lexicon.formsOf(verbId, tense), FORMS_IN_VIEW);
 
   return (
     <Screen title={conjugation.title}>
@@ -47,7 +51,7 @@ export function ConjugationScreen({ route }: ScreenProps<'Conjugation'>): ReactE
           label={(option) => conjugation.tenses[option]}
         />
         <RowGroup>
-          {lexicon.formsOf(verbId, tense).map((form) => (
+          {forms.map((form) => (
             <FormRow
               key={form.person}
               name={conjugation.persons[form.person]}

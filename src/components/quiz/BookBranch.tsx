@@ -10,6 +10,7 @@ import type { Book } from '@/models/content';
 import { localize } from '@/models/language';
 import { checkedState } from '@/models/selection';
 
+import { LessonTitle } from '../LessonTitle';
 import { Translated } from '../Translated';
 import { GroupRow } from '../ui/GroupRow';
 import { IconButton } from '../ui/IconButton';
@@ -45,16 +46,16 @@ export function BookBranch({ book, selected, onToggle }: BookBranchProps): React
           onPress={() => setIsOpen(!isOpen)}
         />
       </View>
-      {(isOpen ? lessons : []).map(({ id, number, titles, wordIds }) => (
+      {(isOpen ? lessons : []).map((lesson) => (
         <GroupRow
-          key={id}
+          key={lesson.id}
           kind="checkbox"
           className={isCramped ? '' : 'ml-4'}
-          label={<Translated texts={titles} render={(text) => `${number}. ${text}`} />}
-          value={wordIds.length > 0 ? menus.words(wordIds.length) : menus.reviewLesson}
-          disabled={wordIds.length === 0}
-          checked={selected.has(id)}
-          onPress={() => onToggle([id])}
+          label={<LessonTitle lesson={lesson} />}
+          value={lesson.wordIds.length > 0 ? menus.words(lesson.wordIds.length) : menus.reviewLesson}
+          disabled={lesson.wordIds.length === 0}
+          checked={selected.has(lesson.id)}
+          onPress={() => onToggle([lesson.id])}
         />
       ))}
     </RowGroup>
