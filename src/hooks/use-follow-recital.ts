@@ -1,18 +1,14 @@
 // Keeps the row that "Play all" has reached in view.
 
+import type { LegendListRef } from '@legendapp/list/react-native';
 import { useEffect, useRef, type RefObject } from 'react';
-import type { FlatList, FlatListProps } from 'react-native';
 
 import { useIsMotionReduced } from '@/context/presentation-context';
 import { useServices } from '@/context/services-context';
 
-type Following = Pick<FlatListProps<string>, 'onScrollToIndexFailed'> & {
-  ref: RefObject<FlatList<string> | null>;
-};
-
-export function useFollowRecital(wordIds: readonly string[]): Following {
+export function useFollowRecital(wordIds: readonly string[]): RefObject<LegendListRef | null> {
   const { speaker } = useServices();
-  const ref = useRef<FlatList<string>>(null);
+  const list = useRef<LegendListRef>(null);
   const animated = !useIsMotionReduced();
 
   useEffect(
@@ -21,16 +17,11 @@ export function useFollowRecital(wordIds: readonly string[]): Following {
         const index =
           recitedWordId && recitedWordId !== before.recitedWordId ? wordIds.indexOf(recitedWordId) : -1;
         if (index >= 0) {
-          ref.current?.scrollToIndex({ index, viewPosition: 0.5, animated });
+          void list.current?.scrollToIndex({ index, viewPosition: 0.5, animated });
         }
       }),
     [speaker, wordIds, animated],
   );
 
-  return {
-    ref,
-    // The row is not measured yet. Going near it renders it, and the next word lands exactly.
-    onScrollToIndexFailed: ({ index, averageItemLength }) =>
-      ref.current?.scrollToOffset({ offset: index * averageItemLength, animated }),
-  };
+  return list;
 }

@@ -40,6 +40,16 @@ jest
   .requireActual('react-native-css/native-internal')
   .StyleCollection.inject(JSON.parse(process.env.PHONE_STYLES));
 
+// Jest lays nothing out, so the word list is told that it runs on a phone's renderer and is given sizes.
+const SCROLL_VIEW_PX = 500;
+const OTHER_VIEW_PX = 110;
+global.nativeFabricUIManager = {};
+jest.requireActual('@legendapp/list/react-native');
+delete global.nativeFabricUIManager;
+reactNative.View.prototype.measure.mockImplementation(function (report) {
+  report(0, 0, 390, this instanceof reactNative.ScrollView ? SCROLL_VIEW_PX : OTHER_VIEW_PX, 0, 0);
+});
+
 const CONSOLE_METHODS = ['log', 'warn', 'error'] as const;
 
 beforeEach(() => {

@@ -1,16 +1,26 @@
-// A virtualized list of words that opens their details and follows "Play all".
+// A list of words that draws only the rows in view, opens their details and follows "Play all".
 
+import { LegendList } from '@legendapp/list/react-native';
 import type { ReactElement } from 'react';
-import { FlatList } from 'react-native';
 
+import { useTextScale } from '@/context/presentation-context';
 import { useStack } from '@/hooks/routes';
+import { useFirstScreenful } from '@/hooks/use-first-screenful';
 import { useFollowRecital } from '@/hooks/use-follow-recital';
 import { useLexicon } from '@/hooks/use-lexicon';
 import type { SelfTest } from '@/hooks/use-self-test';
 
-import { PAGE_CLASSES } from '../ui/Page';
+import { PAGE_SPACING } from '../ui/Page';
 import { RemovableWordRow } from './RemovableWordRow';
 import { WordRow } from './WordRow';
+
+// These only decide how many rows are drawn before any has been measured.
+const USUAL_HEADER_PX = 160;
+const USUAL_ROW_PX = 112;
+const MOST_ROWS_IN_VIEW = 20;
+
+const FRAME = { flex: 1, minHeight: 0 };
+const BELOW_HEADER = { paddingBottom: PAGE_SPACING.gap };
 
 type WordListProps = {
   wordIds: readonly string[];
@@ -23,29 +33,35 @@ type WordListProps = {
 export function WordList({ wordIds, header, showsLesson, selfTest, onRemove }: WordListProps): ReactElement {
   const lexicon = useLexicon();
   const stack = useStack();
-  const following = useFollowRecital(wordIds);
+  const textScale = useTextScale();
+  const list = useFollowRecital(wordIds);
+  const placedIds = useFirstScreenful(wordIds, MOST_ROWS_IN_VIEW);
   const open = (wordId: string): void => stack.navigate('WordDetail', { wordIds, startId: wordId });
 
   function renderRow({ item: wordId }: { item: string }): ReactElement {
     const isConcealed = selfTest?.isConcealed(wordId);
     const onPress = selfTest && isConcealed ? selfTest.reveal : open;
     const row = { word: lexicon.word(wordId), isConcealed, showsLesson, onPress };
-    return onRemove ? <RemovableWordRow {...row} onRemove={onRemove} /> : <WordRow {...row} />;
+    // Rows are reused for other words. The key keeps a swipe from passing to the next one.
+    return onRemove ? <RemovableWordRow key={wordId} {...row} onRemove={onRemove} /> : <WordRow {...row} />;
   }
 
   return (
-    <FlatList
-      testID="word-list"
-      className="flex-1"
-      contentContainerClassName={PAGE_CLASSES}
-      data={wordIds}
+    <LegendList
+      ref={list}
+      data-testid="word-list"
+      style={FRAME}
+      contentContainerStyle={PAGE_SPACING}
+      data={placedIds}
       keyExtractor={(wordId) => wordId}
       renderItem={renderRow}
+      // Without it, the rows that are drawn would ignore a change of `renderRow`.
+      extraData={renderRow}
+      recycleItems
+      estimatedItemSize={USUAL_ROW_PX * textScale}
       ListHeaderComponent={header}
-      initialNumToRender={6}
-      maxToRenderPerBatch={2}
-      windowSize={5}
-      {...following}
+      ListHeaderComponentStyle={BELOW_HEADER}
+      estimatedHeaderSize={USUAL_HEADER_PX * textScale}
     />
   );
 }
