@@ -9,3 +9,10 @@
   --radius-card: 10px;
   --container-page: 640px;
 }
+
+/* The action sheet fades in where it is, instead of sliding. */
+@media (prefers-reduced-motion: reduce) {
+  [aria-modal] div {
+    transform: none !important;
+  }
+}

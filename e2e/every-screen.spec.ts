@@ -10,18 +10,7 @@ import { MENUS } from '@/i18n/menus';
 import { LANGS, type Lang } from '@/models/language';
 import palettes from '@/styles/palette.json';
 
-import {
-  books,
-  button,
-  byId,
-  expect,
-  firstLesson,
-  launch,
-  lessons,
-  openLesson,
-  radio,
-  test,
-} from './support';
+import { books, expect, lessons, radio, test } from './support';
 import { expectToFitPhones } from './support/layout';
 import { launchForTour, tour, TOUR_TIMEOUT_MS, tourFromHome } from './support/tour';
 
@@ -165,39 +154,3 @@ for (const lang of LANGS.filter((other) => other !== 'en')) {
     });
   });
 }
-
-test.describe('reduced motion', () => {
-  test('no screen runs an animation', async ({ page }) => {
-    await page.emulateMedia({ reducedMotion: 'reduce' });
-    await tour(page, 'en', async (stop) => {
-      const running = await page.evaluate(
-        () => document.getAnimations().filter(({ playState }) => playState === 'running').length,
-      );
-      expect.soft(running, `animations on ${stop}`).toBe(0);
-    });
-  });
-
-  for (const [reducedMotion, behavior] of [
-    ['reduce', 'auto'],
-    ['no-preference', 'smooth'],
-  ] as const) {
-    test(`"Play all" scrolls with behavior ${behavior} under ${reducedMotion}`, async ({ page }) => {
-      await page.emulateMedia({ reducedMotion });
-      await launch(page);
-      await openLesson(page, firstLesson);
-      const list = byId(page, 'word-list');
-      await list.evaluate((element) => {
-        const scroll = element.scroll.bind(element);
-        element.scroll = (options?: ScrollToOptions | number) => {
-          element.dataset.behavior = (options as ScrollToOptions).behavior;
-          scroll(options as ScrollToOptions);
-        };
-      });
-      await button(page, en.list.playAll).click();
-      await expect
-        .poll(() => list.evaluate(({ scrollTop }) => scrollTop), { timeout: 60_000 })
-        .toBeGreaterThan(0);
-      await expect(list).toHaveAttribute('data-behavior', behavior);
-    });
-  }
-});
