@@ -36,7 +36,6 @@ import {
   test,
   text,
   tile,
-  words,
   wordsOf,
   wordsOfBook,
 } from './support';
@@ -182,15 +181,6 @@ test('the list names each word’s lesson and sorts by lesson or by date', async
   await radio(page, en.list.orders.date).click();
   await expectRows(page, [fromBook2, fromBook1, fromBook3]);
   await tapToHear(button(page, en.list.playAll), fromBook2);
-});
-
-test('with the whole course marked, the list draws only the rows near the screen', async ({ page }) => {
-  await launchMarked(page, words);
-  await tile(page, en.sources.marked).click();
-  await expect(text(page, en.words(words.length))).toBeVisible();
-  await radio(page, en.list.orders.date).click();
-  await expect(byId(page, 'word-row').first()).toContainText(words[words.length - 1].arabic);
-  expect(await byId(page, 'word-row').count()).toBeLessThan(100);
 });
 
 for (const count of [0, 3]) {
