@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
   AccessibilityInfo,
   ActionSheetIOS,
+  Alert,
   AppState,
   DeviceEventEmitter,
   Modal,
@@ -79,6 +80,14 @@ test('two choices in one tick and Next twice give one grade and one record, in o
   expect([...saved().wordStates.values()]).toMatchObject(Array(4).fill({ known: true, difficulty: 0 }));
 });
 
+test('the builder announces each step of the count', async () => {
+  await renderApp();
+  await press(en.builder.title);
+  await press(en.builder.more);
+  await press(en.builder.fewer);
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls.flat()).toEqual(['11', '10']);
+});
+
 describe("the phone's own way back", () => {
   let iosSheet;
   beforeEach(() => {
@@ -122,6 +131,23 @@ describe("the phone's own way back", () => {
     expect(isAsking()).toBe(false);
     expect(heading('2 of 4')).toBeOnTheScreen();
     expect(shownWord()).toBe(word);
+  });
+
+  test('asks in a dialog of the system when motion is reduced', async () => {
+    AccessibilityInfo.isReduceMotionEnabled.mockResolvedValueOnce(true);
+    const alert = jest.spyOn(Alert, 'alert');
+    await startQuiz();
+    await goBack();
+    if (isIos) {
+      await choose(en.quiz.exit);
+    } else {
+      expect(isAsking()).toBe(false);
+      const [title, , buttons] = alert.mock.lastCall;
+      expect(title).toBe(en.quiz.exitTitle);
+      await act(async () => buttons.find(({ text }) => text === en.quiz.exit).onPress());
+      await settle();
+    }
+    expect(heading('Book 1 · Lesson 1')).toBeOnTheScreen();
   });
 
   test('asks again after a dismissed sheet, and Exit discards the answers', async () => {

@@ -1,11 +1,12 @@
 // The builder's number of questions: a stepper, and shortcuts up to the most there can be.
 
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useMenus } from '@/context/presentation-context';
 import { countChoices, MIN_ASKED } from '@/models/quiz';
 
+import { Announcement } from '../ui/Announcement';
 import { IconButton } from '../ui/IconButton';
 import { Label } from '../ui/Label';
 import { Pills } from '../ui/Pills';
@@ -15,6 +16,13 @@ type CountPickerProps = { asked: number; sourceSize: number; onChange: (asked: n
 export function CountPicker({ asked, sourceSize, onChange }: CountPickerProps): ReactElement {
   const { builder } = useMenus();
   const { count, most, shortcuts } = countChoices(asked, sourceSize);
+  const [announced, setAnnounced] = useState<string | null>(null);
+
+  function stepTo(next: number): void {
+    setAnnounced(String(next));
+    onChange(next);
+  }
+
   return (
     <>
       <View className="flex-row items-center justify-between rounded-card bg-surface p-1">
@@ -23,9 +31,9 @@ export function CountPicker({ asked, sourceSize, onChange }: CountPickerProps): 
           color="brand"
           label={builder.fewer}
           disabled={count <= MIN_ASKED}
-          onPress={() => onChange(count - 1)}
+          onPress={() => stepTo(count - 1)}
         />
-        <Label testID="question-count" aria-live="polite" size="heading" className="font-bold">
+        <Label testID="question-count" size="heading" className="font-bold">
           {count}
         </Label>
         <IconButton
@@ -33,8 +41,9 @@ export function CountPicker({ asked, sourceSize, onChange }: CountPickerProps): 
           color="brand"
           label={builder.more}
           disabled={count >= most}
-          onPress={() => onChange(count + 1)}
+          onPress={() => stepTo(count + 1)}
         />
+        <Announcement message={announced} />
       </View>
       <Pills
         name={builder.count}

@@ -21,7 +21,7 @@ export function UnmarkOffer({ wordIds }: { wordIds: readonly string[] }): ReactE
   }
   return (
     <View className="gap-2.5 rounded-card bg-surface p-3.5">
-      <Label>{isDone ? result.unmarked(unmarkedCount) : result.nowKnown(knownCount)}</Label>
+      <Label role="status">{isDone ? result.unmarked(unmarkedCount) : result.nowKnown(knownCount)}</Label>
       <Button
         icon={isDone ? 'again' : 'flagOff'}
         label={isDone ? result.undo : result.unmark(knownCount)}
