@@ -1,20 +1,18 @@
 // The stack of screens above the tabs.
 
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
+import type { ReactElement } from 'react';
 
-import { useIsMotionReduced, usePalette, useScheme } from '@/context/presentation-context';
-import { useServices } from '@/context/services-context';
+import { useIsMotionReduced } from '@/context/presentation-context';
 import type { Routes } from '@/hooks/routes';
+import { useNavigationTheme } from '@/hooks/use-navigation-theme';
 import { useRecords } from '@/hooks/use-records';
 
-import { LexiconGate } from './LexiconGate';
+import { guarded, guardedWithWords } from './screen-guards';
 import { AboutAppScreen } from './screens/AboutAppScreen';
 import { BookScreen } from './screens/BookScreen';
 import { ConjugationScreen } from './screens/ConjugationScreen';
-import { CrashScreen } from './screens/CrashScreen';
 import { FlashcardsScreen } from './screens/FlashcardsScreen';
 import { LanguageScreen } from './screens/LanguageScreen';
 import { LessonScreen } from './screens/LessonScreen';
@@ -23,39 +21,14 @@ import { QuizResultScreen } from './screens/QuizResultScreen';
 import { QuizScreen } from './screens/QuizScreen';
 import { WordDetailScreen } from './screens/WordDetailScreen';
 import { WordListScreen } from './screens/WordListScreen';
+import { SilenceOnLeaving } from './SilenceOnLeaving';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<Routes>();
 
-type Layout = { children: ReactNode };
-
-function guarded({ children }: Layout): ReactElement {
-  return <ErrorBoundary FallbackComponent={CrashScreen}>{children}</ErrorBoundary>;
-}
-
-function guardedWithWords({ children }: Layout): ReactElement {
-  return guarded({ children: <LexiconGate>{children}</LexiconGate> });
-}
-
-/** A layout effect, so that it runs before the new screen starts a sound of its own. */
-function SilenceOnLeaving({ routeKey, children }: Layout & { routeKey?: string }): ReactNode {
-  const { speaker } = useServices();
-  useLayoutEffect(() => speaker.stop(), [speaker, routeKey]);
-  return children;
-}
-
 export function RootStack(): ReactElement {
   const onboarded = useRecords((records) => records.settings.onboarded);
-  const { brand, page, ink, line } = usePalette();
-  const colors = {
-    ...DefaultTheme.colors,
-    primary: brand,
-    background: page,
-    card: page,
-    text: ink,
-    border: line,
-  };
-  const theme = { ...DefaultTheme, dark: useScheme() === 'dark', colors };
+  const theme = useNavigationTheme();
   const animation = useIsMotionReduced() ? 'none' : 'default';
 
   return (

@@ -1,7 +1,7 @@
 // The frame of every screen: safe areas, a title bar with Back, and a readable width.
 
-import { useRoute } from '@react-navigation/native';
-import type { PropsWithChildren, ReactElement } from 'react';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext, type PropsWithChildren, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,8 +11,6 @@ import { useStack } from '@/hooks/routes';
 import { Header, type HeaderProps } from './ui/Header';
 import { IconButton } from './ui/IconButton';
 
-const TAB_SCREENS = ['Home', 'Settings'];
-
 function BackButton(): ReactElement {
   const stack = useStack();
   return <IconButton icon="back" label={useMenus().back} onPress={() => stack.goBack()} />;
@@ -20,7 +18,7 @@ function BackButton(): ReactElement {
 
 export function Screen({ leading, children, ...header }: PropsWithChildren<HeaderProps>): ReactElement {
   const { top, bottom, left, right } = useSafeAreaInsets();
-  const isTab = TAB_SCREENS.includes(useRoute().name);
+  const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   return (
     <View
       className="flex-1 bg-page"

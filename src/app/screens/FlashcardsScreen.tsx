@@ -9,8 +9,8 @@ import { Footer } from '@/components/ui/Footer';
 import { Hint } from '@/components/ui/Hint';
 import { Page } from '@/components/ui/Page';
 import { ProgressBar } from '@/components/ui/ProgressBar';
-import { StatTile } from '@/components/ui/StatTile';
 import { TapGuard } from '@/components/ui/TapGuard';
+import { DeckSummary } from '@/components/words/DeckSummary';
 import { Flashcard } from '@/components/words/Flashcard';
 import { useMenus } from '@/context/presentation-context';
 import type { ScreenProps } from '@/hooks/routes';
@@ -18,11 +18,10 @@ import { useDeck } from '@/hooks/use-deck';
 import { useLexicon } from '@/hooks/use-lexicon';
 import { useSettings } from '@/hooks/use-records';
 import { useAutoplay } from '@/hooks/use-speaker';
-import { deckSummary } from '@/models/deck';
 import { percent } from '@/models/progress';
 
 export function FlashcardsScreen({ route, navigation }: ScreenProps<'Flashcards'>): ReactElement {
-  const { cards, done } = useMenus();
+  const { cards } = useMenus();
   const lexicon = useLexicon();
   const [{ autoplay }] = useSettings();
   const { deck, swipe } = useDeck(route.params.wordIds);
@@ -32,19 +31,10 @@ export function FlashcardsScreen({ route, navigation }: ScreenProps<'Flashcards'
   useAutoplay(word && autoplay ? word.audioFile : null, deck.turn);
 
   if (!word) {
-    const { known, again } = deckSummary(deck);
     return (
       <Screen title={cards.title}>
         <TapGuard cue={deck.turn}>
-          <Page>
-            <Columns>
-              <StatTile figure={String(known)} caption={cards.knewIt} tone="good" />
-              <StatTile figure={String(again)} caption={cards.again} tone="bad" />
-            </Columns>
-          </Page>
-          <Footer>
-            <Button look="filled" label={done} onPress={() => navigation.goBack()} />
-          </Footer>
+          <DeckSummary deck={deck} onDone={() => navigation.goBack()} />
         </TapGuard>
       </Screen>
     );

@@ -1,0 +1,15 @@
+// Ends the sound whenever another screen comes to the top.
+
+import { useLayoutEffect, type PropsWithChildren, type ReactNode } from 'react';
+
+import { useServices } from '@/context/services-context';
+
+export function SilenceOnLeaving({
+  routeKey,
+  children,
+}: PropsWithChildren<{ routeKey?: string }>): ReactNode {
+  const { speaker } = useServices();
+  // A layout effect, so that it runs before the new screen starts a sound of its own.
+  useLayoutEffect(() => speaker.stop(), [speaker, routeKey]);
+  return children;
+}
