@@ -6,10 +6,10 @@ import { carryOut } from './audio/carry-out';
 import { placesIn, takeInventory } from './audio/inventory';
 import { showProgress } from './audio/parallel';
 import { planClips } from './audio/plan';
-import { runAndReport } from './audio/report';
 import { openStudio } from './audio/studio';
+import { runCommand } from './shared/run-command';
 
-runAndReport(async () => {
+runCommand(async () => {
   const { values } = parseArgs({
     options: {
       voice: { type: 'string' },

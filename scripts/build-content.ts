@@ -3,11 +3,12 @@
 import { parseArgs } from 'node:util';
 
 import { checkTables } from './content/check-tables';
-import { runCommand, stopOnFaults } from './content/command';
 import { spokenOf, toCourse } from './content/course';
 import { ASSETS_DIR, courseFiles } from './content/course-files';
+import { stopOnFaults } from './content/fault';
 import { CONTENT_DIR, loadTables } from './content/tables';
-import { writeFiles } from './content/write-files';
+import { runCommand } from './shared/run-command';
+import { writeFiles } from './shared/write-files';
 
 runCommand(() => {
   const { values } = parseArgs({

@@ -9,7 +9,7 @@ import { placesIn, type StoredFile, takeInventory, totalBytes } from './audio/in
 import { findMismatches } from './audio/mismatches';
 import { decode, requireFfmpeg } from './audio/mp3';
 import { mapInParallel, showProgress } from './audio/parallel';
-import { runAndReport } from './audio/report';
+import { runCommand } from './shared/run-command';
 
 type Verdict = { measures?: Measures; faults: string[] };
 
@@ -34,7 +34,7 @@ function printFigures(all: Measures[]): void {
   console.table(Object.fromEntries(rows));
 }
 
-runAndReport(async () => {
+runCommand(async () => {
   const { values } = parseArgs({ options: { root: { type: 'string', default: '.' } } });
   await requireFfmpeg();
   const inventory = takeInventory(placesIn(values.root));

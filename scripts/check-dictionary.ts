@@ -2,12 +2,12 @@
 
 import { parseArgs } from 'node:util';
 
-import { runCommand } from './content/command';
 import { compareEntry } from './content/dictionary/compare';
 import { readHeadwords, toDictionary } from './content/dictionary/references';
 import { describeCheck } from './content/dictionary/report';
 import { describeFaults } from './content/fault';
 import { CONTENT_DIR, loadEntries, rowsOf } from './content/tables';
+import { runCommand } from './shared/run-command';
 
 runCommand(() => {
   const { values } = parseArgs({

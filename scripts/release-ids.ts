@@ -4,10 +4,11 @@ import { basename } from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { checkTables } from './content/check-tables';
-import { runCommand, stopOnFaults } from './content/command';
+import { stopOnFaults } from './content/fault';
 import { findBrokenIds, findUnlisted, toReleasedList } from './content/released-ids';
 import { CONTENT_DIR, loadTables, rowsOf } from './content/tables';
-import { writeFiles } from './content/write-files';
+import { runCommand } from './shared/run-command';
+import { writeFiles } from './shared/write-files';
 
 runCommand(() => {
   const { values } = parseArgs({ options: { from: { type: 'string', default: CONTENT_DIR } } });

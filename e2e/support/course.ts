@@ -1,20 +1,11 @@
 // The shipped course, so that tests name no word or count of their own.
 
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
-
-import type { Book, ConjugationForm, ConjugationVerb, Lesson, Word } from '@/models/content';
+import type { Lesson, Word } from '@/models/content';
 import { localize, type Lang } from '@/models/language';
 
-function read<Item>(name: string): Item[] {
-  return JSON.parse(readFileSync(join(__dirname, '../../assets/content', `${name}.json`), 'utf8'));
-}
+import { shippedCourse } from '../../scripts/content/read-course';
 
-export const books = read<Book>('books');
-export const lessons = read<Lesson>('lessons');
-export const words = read<Word>('words');
-export const verbs = read<ConjugationVerb>('conjugation-verbs');
-export const forms = read<ConjugationForm>('conjugation-forms');
+export const { books, lessons, words, verbs, forms } = shippedCourse();
 
 export function required<Item>(item: Item | undefined | null, what: string): Item {
   if (item === undefined || item === null) {

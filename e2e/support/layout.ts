@@ -3,7 +3,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
 export const SMALL_PHONE = { width: 320, height: 568 };
-export const LARGE_PHONE = { width: 430, height: 932 };
+const LARGE_PHONE = { width: 430, height: 932 };
 
 /** Call it before launch: the app reads the root font size once. */
 export async function doubleTextSize(page: Page): Promise<void> {

@@ -6,8 +6,8 @@ import type { Word } from '@/models/content';
 import type { QuizRecord } from '@/models/quiz';
 import { DEFAULT_SETTINGS, type Settings } from '@/models/settings';
 import type { WordState } from '@/models/word-state';
+import { MAIN_FILE } from '@/storage/save-file';
 
-const KEY = 'progress.json';
 const PAST_SAVE_DELAY_MS = 60;
 
 export type Progress = { settings: Settings; wordStates: WordState[]; quizRecords: QuizRecord[] };
@@ -42,7 +42,7 @@ export async function launch(page: Page, seed: Seed = {}): Promise<void> {
         localStorage.setItem(file.key, file.text);
       }
     },
-    { key: KEY, text },
+    { key: MAIN_FILE, text },
   );
   await page.goto('/');
 }
@@ -50,7 +50,7 @@ export async function launch(page: Page, seed: Seed = {}): Promise<void> {
 /** The app saves on a short timer. A longer one in the same page fires after it, however slow the machine. */
 export async function saved(page: Page): Promise<Progress> {
   await page.evaluate((delay) => new Promise((resolve) => setTimeout(resolve, delay)), PAST_SAVE_DELAY_MS);
-  return JSON.parse(await page.evaluate((key) => localStorage.getItem(key) ?? 'null', KEY));
+  return JSON.parse(await page.evaluate((key) => localStorage.getItem(key) ?? 'null', MAIN_FILE));
 }
 
 export async function savedState(page: Page, word: Word): Promise<WordState | undefined> {

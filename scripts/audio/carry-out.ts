@@ -5,8 +5,9 @@ import { join } from 'node:path';
 
 import groupBy from 'lodash/groupBy';
 
+import { shortHash } from './hash';
 import type { Inventory, Places } from './inventory';
-import { appendToManifest, readManifest, shortHash, writeManifest } from './manifest';
+import { appendToManifest, readManifest, writeManifest } from './manifest';
 import { mapInParallel, type OnProgress } from './parallel';
 import type { Clip, Plan } from './plan';
 import type { MakeClip } from './studio';

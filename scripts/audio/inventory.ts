@@ -9,7 +9,9 @@ import type { Spoken } from '@/models/content';
 
 import { spokenOf } from '../content/course';
 import { ASSETS_DIR } from '../content/course-files';
-import { type Manifest, readManifest, shortHash } from './manifest';
+import { readPart } from '../content/read-course';
+import { shortHash } from './hash';
+import { type Manifest, readManifest } from './manifest';
 
 export type Places = { course: string; clips: string; recordings: string; manifest: string };
 export type StoredFile = { name: string; path: string; hash: string; bytes: number };
@@ -46,23 +48,12 @@ export function totalBytes(files: StoredFile[]): number {
 }
 
 function readWanted(dir: string): Spoken[] {
-  const wanted = spokenOf({
-    words: readGenerated(join(dir, 'words.json')),
-    forms: readGenerated(join(dir, 'conjugation-forms.json')),
-  });
+  const wanted = spokenOf({ words: readPart('words', dir), forms: readPart('forms', dir) });
   const misnamed = wanted.find(({ audioFile }) => !CLIP_NAME.test(audioFile));
   if (misnamed) {
     throw new Error(`The clip name "${misnamed.audioFile}" may hold only a-z, 0-9 and _ before .mp3.`);
   }
   return wanted;
-}
-
-function readGenerated<T>(path: string): T[] {
-  try {
-    return JSON.parse(readFileSync(path, 'utf8'));
-  } catch (error) {
-    throw new Error(`Cannot read ${path} (${(error as Error).message}). Run npm run content first.`);
-  }
 }
 
 function listFiles(dir: string): StoredFile[] {

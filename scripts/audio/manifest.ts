@@ -1,6 +1,5 @@
 // The record of what each clip was made from.
 
-import { createHash } from 'node:crypto';
 import { appendFileSync, existsSync } from 'node:fs';
 import { basename, dirname } from 'node:path';
 
@@ -8,21 +7,14 @@ import sortBy from 'lodash/sortBy';
 
 import { describeFaults } from '../content/fault';
 import { readTable } from '../content/table';
-import { writeFiles } from '../content/write-files';
+import { toTableLine } from '../content/table-line';
+import { writeFiles } from '../shared/write-files';
 
 const COLUMNS = ['file', 'says', 'source', 'fingerprint', 'hash'] as const;
 
 /** `fingerprint` stands for what went into the clip, `hash` for the file that came out. */
 export type ManifestRow = Record<(typeof COLUMNS)[number], string>;
 export type Manifest = Map<string, ManifestRow>;
-
-export function sha256(data: Uint8Array | string): string {
-  return createHash('sha256').update(data).digest('hex');
-}
-
-export function shortHash(data: Uint8Array | string): string {
-  return sha256(data).slice(0, 12);
-}
 
 /** Of two rows for one file, as an interrupted run leaves them, the later counts. */
 export function readManifest(path: string): Manifest {
@@ -37,7 +29,7 @@ export function readManifest(path: string): Manifest {
 }
 
 export function writeManifest(path: string, rows: ManifestRow[]): void {
-  const lines = [`${COLUMNS.join('\t')}\n`, ...sortBy(rows, 'file').map(toLine)];
+  const lines = [toTableLine(COLUMNS), ...sortBy(rows, 'file').map(toLine)];
   writeFiles(dirname(path), { [basename(path)]: lines.join('') });
 }
 
@@ -46,5 +38,5 @@ export function appendToManifest(path: string, row: ManifestRow): void {
 }
 
 function toLine(row: ManifestRow): string {
-  return `${COLUMNS.map((column) => row[column]).join('\t')}\n`;
+  return toTableLine(COLUMNS.map((column) => row[column]));
 }

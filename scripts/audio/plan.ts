@@ -7,8 +7,9 @@ import keyBy from 'lodash/keyBy';
 
 import type { Spoken } from '@/models/content';
 
+import { shortHash } from './hash';
 import type { Inventory, StoredFile } from './inventory';
-import { type ManifestRow, shortHash } from './manifest';
+import type { ManifestRow } from './manifest';
 import { METHOD } from './method';
 import { toUtterance } from './utterance';
 

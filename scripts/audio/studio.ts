@@ -5,7 +5,7 @@ import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 
-import { sha256 } from './manifest';
+import { sha256 } from './hash';
 import { FRAME_MS, METHOD } from './method';
 import { decode, encodeMp3, requireFfmpeg } from './mp3';
 import type { Clip } from './plan';

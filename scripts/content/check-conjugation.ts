@@ -3,14 +3,8 @@
 import { PERSONS, TENSES } from '@/models/content';
 
 import { checkArabic, checkChoice, checkFilled, checkTranslations } from './cell-rules';
-import { type Fault, findRepeats } from './fault';
-import { checkRows } from './table';
-import { type CellsOf, rowsOf, type Tables } from './tables';
-
-/** Names a form, and its clip. */
-export function formKey({ verb_id, tense, person }: Omit<CellsOf<'forms'>, 'arabic'>): string {
-  return `${verb_id}_${tense}_${person}`;
-}
+import { checkRows, type Fault, findRepeats } from './fault';
+import { type CellsOf, formKey, rowsOf, type Tables } from './tables';
 
 function checkVerb(cells: CellsOf<'verbs'>): (string | false)[] {
   return [

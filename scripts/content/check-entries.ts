@@ -3,8 +3,7 @@
 import { PARTS_OF_SPEECH } from '@/models/content';
 
 import { checkArabic, checkChoice, checkTranslations } from './cell-rules';
-import { type Fault, faultAt, findRepeats } from './fault';
-import { checkRows } from './table';
+import { checkRows, type Fault, faultAt, findRepeats } from './fault';
 import { type CellsOf, rowsOf, type Tables } from './tables';
 
 function checkEntry(cells: CellsOf<'entries'>): (string | false)[] {

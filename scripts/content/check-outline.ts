@@ -1,8 +1,7 @@
 // Rules for the lists of books and lessons, and for the files that belong to them.
 
 import { checkFilled } from './cell-rules';
-import { type Fault, faultAt, findRepeats } from './fault';
-import { checkRows } from './table';
+import { checkRows, type Fault, faultAt, findRepeats } from './fault';
 import { lessonFile, type Tables } from './tables';
 
 /** Lesson ids are book * 100 + lesson, so the numbers end at 99. */

@@ -4,6 +4,14 @@ import { type Course, spokenOf } from './course';
 
 export const ASSETS_DIR = 'assets/content';
 
+export const JSON_FILES: Record<keyof Course, string> = {
+  books: 'books.json',
+  lessons: 'lessons.json',
+  words: 'words.json',
+  verbs: 'conjugation-verbs.json',
+  forms: 'conjugation-forms.json',
+};
+
 const NOTICE = '// Written by `npm run content`. Edit the tables in content/ instead.';
 
 /** One record a line, so that a diff shows which entries changed. */
@@ -21,12 +29,9 @@ function toClipMap(course: Course): string {
 }
 
 export function courseFiles(course: Course): Record<string, string> {
+  const parts = Object.keys(JSON_FILES) as (keyof Course)[];
   return {
-    'books.json': toJson(course.books),
-    'lessons.json': toJson(course.lessons),
-    'words.json': toJson(course.words),
-    'conjugation-verbs.json': toJson(course.verbs),
-    'conjugation-forms.json': toJson(course.forms),
+    ...Object.fromEntries(parts.map((part) => [JSON_FILES[part], toJson(course[part])])),
     'clips.js': toClipMap(course),
     'clips.d.ts': `${NOTICE}\nexport const clips: Readonly<Record<string, () => number>>;\n`,
   };

@@ -18,8 +18,7 @@ import {
 import { type Lang, LANGS, type Localized } from '@/models/language';
 
 import { transliterate } from '../arabic/transliterate';
-import { formKey } from './check-conjugation';
-import { type CellsOf, lessonFile, type Tables } from './tables';
+import { type CellsOf, formKey, lessonFile, type Tables } from './tables';
 
 export type Course = {
   books: Book[];

@@ -38,3 +38,19 @@ export function findRepeats<T extends Place>(
     return [];
   });
 }
+
+/** Runs a rule on each row. The rule lists its causes, with false for each check that passed. */
+export function checkRows<Cells>(
+  rows: (Place & { cells: Cells })[],
+  rule: (cells: Cells) => (string | false)[],
+): Fault[] {
+  return rows.flatMap((row) => rule(row.cells).flatMap((cause) => (cause ? [faultAt(row, cause)] : [])));
+}
+
+export function stopOnFaults(faults: Fault[]): void {
+  if (faults.length === 0) {
+    return;
+  }
+  const count = faults.length === 1 ? '1 fault' : `${faults.length} faults`;
+  throw new Error([...describeFaults(faults), `${count}. Nothing was written.`].join('\n'));
+}

@@ -4,6 +4,7 @@ import intersection from 'lodash/intersection';
 import sortBy from 'lodash/sortBy';
 
 import { type Fault, faultAt } from './fault';
+import { toTableLine } from './table-line';
 import { type CellsOf, COLUMNS, type RowOf } from './tables';
 
 type Identity = CellsOf<'released'>;
@@ -74,13 +75,9 @@ export function findUnlisted(released: Listed[], entries: Listed[]): Listed[] {
   return entries.filter(({ cells }) => !listedIds.has(cells.word_id));
 }
 
-function toCell(text: string): string {
-  return text.includes('"') ? `"${text.replaceAll('"', '""')}"` : text;
-}
-
 export function toReleasedList(entries: Listed[]): string {
   const rows = sortBy(entries, ({ cells }) => cells.word_id).map(({ cells }) =>
-    COLUMNS.released.map((column) => toCell(cells[column])),
+    COLUMNS.released.map((column) => cells[column]),
   );
-  return [COLUMNS.released, ...rows].map((cells) => `${cells.join('\t')}\n`).join('');
+  return [COLUMNS.released, ...rows].map(toTableLine).join('');
 }

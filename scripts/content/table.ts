@@ -7,7 +7,7 @@ import isEqual from 'lodash/isEqual';
 import sortBy from 'lodash/sortBy';
 import zipObject from 'lodash/zipObject';
 
-import { type Fault, faultAt } from './fault';
+import type { Fault } from './fault';
 
 export type Row<Column extends string> = { file: string; line: number; cells: Record<Column, string> };
 
@@ -116,12 +116,4 @@ export function readTable<Column extends string>(file: string, columns: readonly
     }
   }
   return { file, text, rows, faults };
-}
-
-/** Runs a rule on each row. The rule lists its causes, with false for each check that passed. */
-export function checkRows<Column extends string>(
-  rows: Row<Column>[],
-  rule: (cells: Record<Column, string>) => (string | false)[],
-): Fault[] {
-  return rows.flatMap((row) => rule(row.cells).flatMap((cause) => (cause ? [faultAt(row, cause)] : [])));
 }

@@ -42,6 +42,11 @@ export function lessonFile(dir: string, { book, lesson }: CellsOf<'lessons'>): s
   return join(dir, `book-${Number(book)}`, `lesson-${String(Number(lesson)).padStart(2, '0')}.tsv`);
 }
 
+/** Names a form, and its clip. */
+export function formKey({ verb_id, tense, person }: Omit<CellsOf<'forms'>, 'arabic'>): string {
+  return `${verb_id}_${tense}_${person}`;
+}
+
 function findLessonFiles(dir: string): string[] {
   if (!existsSync(dir)) {
     return [];

@@ -10,7 +10,7 @@ export const QUIZ_SOURCES = ['lessons', ...LIST_KINDS] as const;
 export type QuizSource = (typeof QUIZ_SOURCES)[number];
 
 export const CHOICE_COUNT = 4;
-export const MIN_SOURCE_WORDS = 4;
+const MIN_SOURCE_WORDS = 4;
 export const MIN_ASKED = 5;
 export const MAX_ASKED = 50;
 const USUAL_COUNTS = [5, 10, 20];

@@ -17,7 +17,7 @@ export const TONE_CLASSES = {
 };
 
 export type Tone = keyof typeof TONE_CLASSES;
-export type LabelProps = Omit<TextProps, 'style'> & { size?: TextSize; tone?: Tone };
+type LabelProps = Omit<TextProps, 'style'> & { size?: TextSize; tone?: Tone };
 
 export function Label({ size = 'body', tone = 'ink', className = '', ...text }: LabelProps): ReactElement {
   return (

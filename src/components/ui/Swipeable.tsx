@@ -8,7 +8,7 @@ import { useIsMotionReduced } from '@/context/presentation-context';
 
 import { IsDraggedContext } from './drag-context';
 
-export type SwipeSide = 'left' | 'right';
+type SwipeSide = 'left' | 'right';
 
 const START_PX = 12;
 const SWIPE_PX = 90;
