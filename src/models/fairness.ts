@@ -1,6 +1,5 @@
 // Decides which words may share a question, so that exactly one choice is right.
 
-import groupBy from 'lodash/groupBy';
 import memoize from 'lodash/memoize';
 
 import type { Word } from './content';
@@ -15,8 +14,15 @@ export type FairPair = (one: Word, other: Word) => boolean;
  */
 export function fairPairing(courseWords: readonly Word[], direction: Direction): FairPair {
   const appearance = direction === 'audio2tr' ? soundKey : (word: Word): string => word.arabic;
-  const twins = groupBy(courseWords, appearance);
-  const meanings = memoize((word: Word) => new Set((twins[appearance(word)] ?? [word]).flatMap(senseKeys)));
+  // A Map, as thousands of keys on a plain object would delay the start of every quiz.
+  const twins = new Map<string, Word[]>();
+  for (const word of courseWords) {
+    const key = appearance(word);
+    twins.set(key, [...(twins.get(key) ?? []), word]);
+  }
+  const meanings = memoize(
+    (word: Word) => new Set((twins.get(appearance(word)) ?? [word]).flatMap(senseKeys)),
+  );
 
   // Twins have the same meanings, so this keeps them apart too.
   return (one, other) => ![...meanings(one)].some((sense) => meanings(other).has(sense));

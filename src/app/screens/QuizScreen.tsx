@@ -1,6 +1,6 @@
 // A quiz, one question at a time.
 
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 
 import { Choice } from '@/components/quiz/Choice';
 import { Prompt } from '@/components/quiz/Prompt';
@@ -26,7 +26,8 @@ export function QuizScreen({ route, navigation }: ScreenProps<'Quiz'>): ReactEle
   const { step, picked } = session;
   const { word, choices } = currentQuestion(session);
   const { place, size } = placeInRound(session);
-  const isAnswered = picked !== null;
+  // The verdict on the choices is drawn first. All else that an answer changes follows a moment later.
+  const isAnswered = useDeferredValue(picked) === picked && picked !== null;
   useAutoplay(isAnswered || direction === 'audio2tr' ? word.audioFile : null, `${step} ${isAnswered}`);
 
   return (
