@@ -17,7 +17,7 @@ module.exports = {
       testEnvironment: 'node',
       roots: ['<rootDir>/src'],
       testMatch: ['**/*.test.ts'],
-      setupFiles: ['<rootDir>/src/testing/seed-random.ts'],
+      setupFiles: ['<rootDir>/src/testing/seed-random.js'],
     },
     ...['android', 'ios'].map((platform) => ({
       ...shared,
@@ -27,7 +27,7 @@ module.exports = {
       testMatch: ['**/*.test.tsx'],
       resolver: 'react-native-worklets/jest/resolver',
       globalSetup: '<rootDir>/src/testing/compile-phone-styles.mjs',
-      setupFiles: ['<rootDir>/src/testing/seed-random.ts', 'react-native-gesture-handler/jestSetup'],
+      setupFiles: ['<rootDir>/src/testing/seed-random.js', 'react-native-gesture-handler/jestSetup'],
       setupFilesAfterEnv: ['<rootDir>/src/testing/screen-setup.ts'],
     })),
   ],

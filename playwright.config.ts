@@ -6,7 +6,8 @@ import { defineConfig } from '@playwright/test';
 
 const PORT = 8100;
 
-export const chromiumPath = process.env.CHROMIUM ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
+export const chromiumPath =
+  process.env.CHROMIUM ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
 
 export default defineConfig({
   testDir: 'e2e',

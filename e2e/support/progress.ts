@@ -7,6 +7,7 @@ import type { QuizRecord } from '@/models/quiz';
 import { DEFAULT_SETTINGS, type Settings } from '@/models/settings';
 import type { WordState } from '@/models/word-state';
 import { MAIN_FILE } from '@/storage/save-file';
+import { stateOf } from '@/testing/sample-course';
 
 const PAST_SAVE_DELAY_MS = 60;
 
@@ -17,17 +18,12 @@ export type Seed = Partial<Omit<Progress, 'settings'>> & { settings?: Partial<Se
 export function statesOf(words: Word[], state: Partial<WordState>): WordState[] {
   return words.map(({ id }, index) => {
     const date = new Date(Date.UTC(2024, 0, 1, 0, index)).toISOString();
-    return {
-      wordId: id,
-      favorite: false,
-      marked: false,
-      difficulty: 0,
-      known: false,
+    return stateOf(id, {
       favoritedAt: state.favorite ? date : undefined,
       markedAt: state.marked ? date : undefined,
       difficultAt: (state.difficulty ?? 0) >= 2 ? date : undefined,
       ...state,
-    };
+    });
   });
 }
 

@@ -40,10 +40,7 @@ function longWords(lang: Lang): Word[] {
 
 /** Opens the app with every list filled. Questions are drawn the same way in each run. */
 export async function launchForTour(page: Page, settings: Partial<Settings> & { lang: Lang }): Promise<void> {
-  await page.addInitScript(() => {
-    let state = 1;
-    Math.random = () => (state = (state * 48271) % 2147483647) / 2147483647;
-  });
+  await page.addInitScript({ path: 'src/testing/seed-random.js' });
   const listed = statesOf(longWords(settings.lang), { favorite: true, marked: true, difficulty: 2 });
   const known = statesOf(wordsOf(firstLesson).slice(0, 3), { known: true });
   await launch(page, { settings, wordStates: [...listed, ...known] });

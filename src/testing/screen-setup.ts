@@ -28,10 +28,10 @@ jest.mock('react-native/Libraries/Utilities/NativeAppearance', () => {
 
 // As Metro does, hand out the components that understand className. They load first, to wrap the real ones.
 const reactNative = jest.requireActual('react-native');
-const { ActivityIndicator, FlatList, Pressable, ScrollView, Text, View } = jest.requireActual(
+const { ActivityIndicator, Pressable, ScrollView, Text, View } = jest.requireActual(
   'react-native-css/components',
 );
-const styled = { ActivityIndicator, FlatList, Pressable, ScrollView, Text, View };
+const styled = { ActivityIndicator, Pressable, ScrollView, Text, View };
 jest.doMock(
   'react-native',
   () => new Proxy(reactNative, { get: (real, name) => styled[name] ?? real[name] }),

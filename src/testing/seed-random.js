@@ -1,4 +1,4 @@
-// Makes Math.random repeatable. It must run before lodash loads, which keeps its own reference.
+// Makes Math.random repeatable, in Jest and in a page. It must run before lodash loads, which keeps its own reference.
 
 let state = 20270106;
 
