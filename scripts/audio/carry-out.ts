@@ -1,10 +1,11 @@
 // Brings the clips and the manifest in line with a plan, so that a run may stop at any point.
 
 import { mkdirSync, renameSync, rmSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 
 import groupBy from 'lodash/groupBy';
 
+import { clipPath } from './clip-path';
 import { shortHash } from './hash';
 import type { Inventory, Places } from './inventory';
 import { appendToManifest, readManifest, writeManifest } from './manifest';
@@ -26,7 +27,6 @@ export async function carryOut(
       [...readManifest(places.manifest).values()].filter(({ file }) => wantedNames.has(file)),
     );
 
-  mkdirSync(places.clips, { recursive: true });
   plan.remove.forEach(({ path }) => rmSync(path));
   tidyManifest();
 
@@ -46,8 +46,9 @@ export async function carryOut(
 
 /** In this order, every clip on disk is whole and has its row, wherever the run stops. */
 function store(places: Places, { row }: Clip, data: Buffer): void {
-  const path = join(places.clips, row.file);
+  const path = join(places.clips, clipPath(row.file));
   const partial = join(places.clips, '.partial');
+  mkdirSync(dirname(path), { recursive: true });
   writeFileSync(partial, data);
   rmSync(path, { force: true });
   appendToManifest(places.manifest, { ...row, hash: shortHash(data) });

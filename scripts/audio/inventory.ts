@@ -57,11 +57,11 @@ function readWanted(dir: string): Spoken[] {
 }
 
 function listFiles(dir: string): StoredFile[] {
-  const entries = existsSync(dir) ? readdirSync(dir, { withFileTypes: true }) : [];
+  const entries = existsSync(dir) ? readdirSync(dir, { withFileTypes: true, recursive: true }) : [];
   return entries
     .filter((entry) => !entry.isDirectory() && !entry.name.startsWith('.'))
-    .map(({ name }) => {
-      const path = join(dir, name);
+    .map(({ name, parentPath }) => {
+      const path = join(parentPath, name);
       const data = readFileSync(path);
       return { name, path, hash: shortHash(data), bytes: data.length };
     });

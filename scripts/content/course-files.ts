@@ -1,5 +1,6 @@
 // The text of the generated files.
 
+import { clipPath } from '../audio/clip-path';
 import { type Course, spokenOf } from './course';
 
 export const ASSETS_DIR = 'assets/content';
@@ -23,7 +24,7 @@ function toJson(records: object[]): string {
 function toClipMap(course: Course): string {
   const lines = spokenOf(course).map(
     ({ audioFile }) =>
-      `  ${JSON.stringify(audioFile)}: () => require(${JSON.stringify(`../audio/${audioFile}`)}),`,
+      `  ${JSON.stringify(audioFile)}: () => require(${JSON.stringify(`../audio/${clipPath(audioFile)}`)}),`,
   );
   return [NOTICE, 'export const clips = {', ...lines, '};', ''].join('\n');
 }

@@ -65,5 +65,5 @@ test('the clip map has every clip, and loads one only when it is asked for', () 
   const clips = runInNewContext(source, { require: load });
   expect(Object.keys(clips)).toEqual(['w0007.mp3', 'w0007_pl.mp3', 'w0003.mp3', 'w0001.mp3', 'w0001_pr.mp3']);
   clips['w0007_pl.mp3']();
-  expect(load.mock.calls).toEqual([['../audio/w0007_pl.mp3']]);
+  expect(load.mock.calls).toEqual([['../audio/w00/w0007_pl.mp3']]);
 });
