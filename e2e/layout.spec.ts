@@ -5,6 +5,7 @@ import type { Locator, Page } from '@playwright/test';
 import { de } from '@/i18n/de';
 import { en } from '@/i18n/en';
 import { LANGS, type Lang } from '@/models/language';
+import { DIRECTIONS, MAX_ASKED } from '@/models/quiz';
 
 import {
   answer,
@@ -16,7 +17,9 @@ import {
   launch,
   next,
   openLesson,
+  quizLesson,
   radio,
+  readQuestion,
   required,
   test,
   tile,
@@ -57,6 +60,36 @@ test('in German at 320 px and 200% text, all four choices and Next can be read w
   await answer(page, false);
   await expectAllInReach();
   await next(page);
+});
+
+for (const quizDirection of DIRECTIONS) {
+  test(`a low screen shows all four choices in ${quizDirection}`, async ({ page }) => {
+    await page.setViewportSize({ width: 375, height: 667 });
+    await launchForTour(page, { lang: 'en', quizDirection });
+    await quizLesson(page, firstLesson);
+    await expect(byId(page, 'quiz-choice').nth(3)).toBeInViewport({ ratio: 0.99 });
+  });
+}
+
+test('with large text, a wrong answer scrolls up or down to the right one', async ({ page }) => {
+  await page.setViewportSize(SMALL_PHONE);
+  await doubleTextSize(page);
+  await launchForTour(page, { lang: 'en', quizDirection: 'tr2ar', quizCount: MAX_ASKED });
+  await quizLesson(page, firstLesson);
+
+  const controls = byId(page, 'quiz-choice');
+  const untried = new Set([0, 3]);
+  while (untried.size > 0) {
+    const { word, choices, right } = await readQuestion(page);
+    const place = choices.indexOf(word.arabic);
+    await controls.nth(3 - place).click({ trial: true });
+    if (untried.delete(place)) {
+      await expect(right).not.toBeInViewport({ ratio: 0.99 });
+    }
+    await controls.nth(3 - place).click();
+    await expect(right).toBeInViewport({ ratio: 0.99 });
+    await next(page);
+  }
 });
 
 for (const percent of [100, 200]) {

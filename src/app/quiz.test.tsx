@@ -58,6 +58,16 @@ test('a quiz can be finished by roles and labels, and each verdict is announced'
   expect(heading('Book 1 · Lesson 1')).toBeOnTheScreen();
 });
 
+test('an answer scrolls a right choice that is out of view just far enough', async () => {
+  await startQuiz();
+  const page = screen.UNSAFE_getAllByType('RCTScrollView').at(-1);
+  fireEvent(page, 'layout', { nativeEvent: { layout: { height: 400 } } });
+  const { View, ScrollView } = jest.requireActual('react-native');
+  View.prototype.measure.mockImplementationOnce((report) => report(16, 500, 358, 72));
+  await press(otherThan(shownWord()).translations.en);
+  expect(ScrollView.prototype.scrollTo.mock.calls.at(-1)).toEqual([{ y: 182, animated: true }]);
+});
+
 test.each(['favorite', 'marked'])('the %s toggle of a question tells its state', async (tag) => {
   const { saved } = await startQuiz();
   const toggle = () => screen.getByRole('switch', { name: en.word[tag] });

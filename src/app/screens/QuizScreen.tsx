@@ -2,29 +2,25 @@
 
 import { useDeferredValue, type ReactElement } from 'react';
 
-import { Choice } from '@/components/quiz/Choice';
-import { Prompt } from '@/components/quiz/Prompt';
+import { QuestionPage } from '@/components/quiz/QuestionPage';
 import { VerdictAnnouncement } from '@/components/quiz/VerdictAnnouncement';
 import { Screen } from '@/components/Screen';
 import { Button } from '@/components/ui/Button';
 import { Footer } from '@/components/ui/Footer';
 import { IconButton } from '@/components/ui/IconButton';
-import { Page } from '@/components/ui/Page';
-import { ProgressBar } from '@/components/ui/ProgressBar';
 import { TapGuard } from '@/components/ui/TapGuard';
 import { useMenus } from '@/context/presentation-context';
 import type { ScreenProps } from '@/hooks/routes';
 import { useQuizSession } from '@/hooks/use-quiz-session';
 import { useAutoplay } from '@/hooks/use-speaker';
-import { percent } from '@/models/progress';
-import { currentQuestion, isRetry, placeInRound, verdictOn } from '@/models/quiz-session';
+import { currentQuestion, isRetry, placeInRound } from '@/models/quiz-session';
 
 export function QuizScreen({ route, navigation }: ScreenProps<'Quiz'>): ReactElement {
   const { direction } = route.params;
   const menus = useMenus();
   const { session, send, pause } = useQuizSession(route.params);
   const { step, picked } = session;
-  const { word, choices } = currentQuestion(session);
+  const { word } = currentQuestion(session);
   const { place, size } = placeInRound(session);
   // The verdict on the choices is drawn first. All else that an answer changes follows a moment later.
   const isAnswered = useDeferredValue(picked) === picked && picked !== null;
@@ -37,19 +33,13 @@ export function QuizScreen({ route, navigation }: ScreenProps<'Quiz'>): ReactEle
       trailing={<IconButton icon="pause" label={menus.quiz.pause} onPress={pause} />}
     >
       <TapGuard>
-        <Page key={step}>
-          <ProgressBar percent={percent(isAnswered ? place : place - 1, size)} />
-          <Prompt word={word} direction={direction} isAnswered={isAnswered} />
-          {choices.map((choice) => (
-            <Choice
-              key={choice.id}
-              word={choice}
-              isArabic={direction === 'tr2ar'}
-              verdict={verdictOn(choice, session)}
-              onPress={() => send({ type: 'pick', step, choice })}
-            />
-          ))}
-        </Page>
+        <QuestionPage
+          key={step}
+          session={session}
+          direction={direction}
+          isAnswered={isAnswered}
+          onPick={(choice) => send({ type: 'pick', step, choice })}
+        />
         <VerdictAnnouncement answer={word} picked={picked} />
         <Footer>
           <Button

@@ -1,7 +1,7 @@
 // One of a question's four choices, with its verdict once the question is answered.
 
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useMenus } from '@/context/presentation-context';
 import type { Word } from '@/models/content';
@@ -11,9 +11,12 @@ import { ArabicText } from '../ArabicText';
 import { Translated } from '../Translated';
 import { Icon } from '../ui/Icon';
 import { Label } from '../ui/Label';
-import { Tappable } from '../ui/Tappable';
+import { Tappable, type TappableProps } from '../ui/Tappable';
 
-type ChoiceProps = { word: Word; isArabic: boolean; verdict: Verdict; onPress: () => void };
+type ChoiceProps = TappableProps & { word: Word; isArabic: boolean; verdict: Verdict };
+
+// A lower screen would hide the fourth choice if each kept a line free for its verdict.
+const TALL_SCREEN_PX = 760;
 
 const BOXES: Record<Verdict, string> = {
   open: 'border-surface bg-surface',
@@ -56,16 +59,17 @@ function VerdictNote({
   );
 }
 
-export function Choice({ word, isArabic, verdict, onPress }: ChoiceProps): ReactElement {
+export function Choice({ word, isArabic, verdict, ...tappable }: ChoiceProps): ReactElement {
+  const height = useWindowDimensions().height < TALL_SCREEN_PX ? 'min-h-13' : 'min-h-18';
   const tone = verdict === 'passedOver' ? 'soft' : 'ink';
   const row = isArabic ? 'flex-row-reverse' : 'flex-row';
   return (
     <Tappable
       testID="quiz-choice"
       disabled={verdict !== 'open'}
-      onPress={onPress}
+      {...tappable}
       // The verdict goes under a choice that leaves it no room, so that it never squeezes a word.
-      className={`min-h-18 flex-wrap content-center items-center justify-end gap-x-2 rounded-card border px-3.5 py-0.5 ${row} ${BOXES[verdict]}`}
+      className={`${height} flex-wrap content-center items-center justify-end gap-x-2 rounded-card border px-3.5 py-0.5 ${row} ${BOXES[verdict]}`}
     >
       {isArabic ? (
         <ArabicText size="row" tone={tone} className="shrink grow">

@@ -1,11 +1,11 @@
 // Anything that can be tapped: a button by default, large enough for a thumb, and dimmed while pressed.
 
-import { useContext, type ReactElement } from 'react';
-import { Pressable, type PressableProps } from 'react-native';
+import { useContext, type ComponentProps, type ReactElement } from 'react';
+import { Pressable } from 'react-native';
 
 import { IsDraggedContext } from './drag-context';
 
-export type TappableProps = Omit<PressableProps, 'onPress'> & { onPress: () => void };
+export type TappableProps = Omit<ComponentProps<typeof Pressable>, 'onPress'> & { onPress: () => void };
 
 export function Tappable({ className = '', onPress, ...pressable }: TappableProps): ReactElement {
   const isDragged = useContext(IsDraggedContext);
