@@ -48,7 +48,7 @@ export const fr: Menus = {
     empty: {
       favorites: 'Aucun mot pour l’instant — touchez l’étoile d’un mot.',
       marked: 'Aucun mot pour l’instant — touchez le drapeau d’un mot.',
-      difficult: 'Aucun mot pour l’instant — les mots manqués deux fois apparaissent ici.',
+      difficult: 'Aucun mot pour l’instant — un mot apparaît ici après deux erreurs.',
     },
   },
 
@@ -89,10 +89,10 @@ export const fr: Menus = {
   result: {
     title: 'Résultat',
     score: 'Score',
-    missed: 'Mots manqués',
+    missed: 'Erreurs',
     noneMissed: 'Aucune erreur. Bravo\u00a0!',
     repeatMissed: 'Revoir les erreurs',
-    tagAll: { favorite: 'Ajouter les mots manqués aux favoris', marked: 'Marquer les mots manqués' },
+    tagAll: { favorite: 'Ajouter les erreurs aux favoris', marked: 'Marquer toutes les erreurs' },
     allTagged: { favorite: 'Tous en favoris', marked: 'Tous marqués' },
     nowKnown: (count) => `Vous connaissez maintenant ${count} de ces mots marqués.`,
     unmark: (count) => `Retirer ${count} ${frenchForm(count, 'marque', 'marques')}`,
