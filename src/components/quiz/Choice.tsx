@@ -12,6 +12,7 @@ import { Translated } from '../Translated';
 import { Icon } from '../ui/Icon';
 import { Label } from '../ui/Label';
 import { Tappable, type TappableProps } from '../ui/Tappable';
+import { WordMeaning } from '../words/WordMeaning';
 
 type ChoiceProps = TappableProps & { word: Word; isArabic: boolean; verdict: Verdict };
 
@@ -76,9 +77,7 @@ export function Choice({ word, isArabic, verdict, ...tappable }: ChoiceProps): R
           {word.arabic}
         </ArabicText>
       ) : (
-        <Label size="title" tone={tone} className="shrink grow py-1.5 font-medium">
-          <Translated texts={word.translations} />
-        </Label>
+        <WordMeaning word={word} size="title" tone={tone} className="shrink grow py-1.5 font-medium" />
       )}
       {verdict === 'right' || verdict === 'wrong' ? (
         <VerdictNote word={word} isArabic={isArabic} isRight={verdict === 'right'} />

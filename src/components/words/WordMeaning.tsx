@@ -1,29 +1,26 @@
-// A word's translation as a headline.
+// A word's translation on a card, set smaller if one of its words is wider than the card.
 
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
-import { useLang } from '@/context/presentation-context';
-import { useIsCramped } from '@/hooks/use-is-cramped';
+import { useLang, useTextScale } from '@/context/presentation-context';
 import type { Word } from '@/models/content';
 import { localize } from '@/models/language';
-import type { TextSize } from '@/styles/typography';
+import { sizeToFit, type FittedSize } from '@/styles/size-to-fit';
 
 import { Translated } from '../Translated';
-import { Label } from '../ui/Label';
+import { Label, type Tone } from '../ui/Label';
 
-/** A word with more letters would break in the middle on a small phone, so it is set smaller. */
-function sizeToFit(meaning: string, isCramped: boolean): TextSize {
-  const letters = Math.max(...meaning.split(/[ -]/).map((part) => part.length));
-  if (isCramped) {
-    return letters > 13 ? 'body' : 'heading';
-  }
-  return letters > 18 ? 'title' : 'heading';
-}
+// The page's margin, and a card's padding and border.
+const INSET_PX = 16 + 14 + 1;
 
-export function WordMeaning({ word }: { word: Word }): ReactElement {
-  const size = sizeToFit(localize(word.translations, useLang()).text, useIsCramped());
+type WordMeaningProps = { word: Word; size?: FittedSize; tone?: Tone; className?: string };
+
+export function WordMeaning({ word, size = 'heading', ...label }: WordMeaningProps): ReactElement {
+  const { text } = localize(word.translations, useLang());
+  const linePx = useWindowDimensions().width - 2 * INSET_PX;
   return (
-    <Label size={size} className="text-center font-bold">
+    <Label size={sizeToFit(text, size, linePx, useTextScale())} className="text-center font-bold" {...label}>
       <Translated texts={word.translations} />
     </Label>
   );

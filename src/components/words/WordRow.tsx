@@ -10,13 +10,13 @@ import { useSpeakerState } from '@/hooks/use-speaker';
 import type { Word } from '@/models/content';
 
 import { ArabicText } from '../ArabicText';
-import { Translated } from '../Translated';
 import { Icon } from '../ui/Icon';
 import { Label } from '../ui/Label';
 import { Tappable } from '../ui/Tappable';
 import { SpeakerButton } from './SpeakerButton';
 import { TagToggle } from './TagToggle';
 import { Transliteration } from './Transliteration';
+import { WordMeaning } from './WordMeaning';
 
 export type WordRowProps = {
   word: Word;
@@ -50,9 +50,7 @@ export const WordRow = memo(function WordRow(props: WordRowProps): ReactElement 
               {menus.list.tapToReveal}
             </Label>
           ) : (
-            <Label size="title" className="font-bold">
-              <Translated texts={word.translations} />
-            </Label>
+            <WordMeaning word={word} size="title" className="font-bold" />
           )}
           <Transliteration>{word.transliteration}</Transliteration>
         </View>
