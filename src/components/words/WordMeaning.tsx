@@ -10,9 +10,10 @@ import { sizeToFit, type FittedSize } from '@/styles/size-to-fit';
 
 import { Translated } from '../Translated';
 import { Label, type Tone } from '../ui/Label';
+import { PAGE_SPACING } from '../ui/Page';
 
 // The page's margin, and a card's padding and border.
-const INSET_PX = 16 + 14 + 1;
+const INSET_PX = PAGE_SPACING.padding + 14 + 1;
 
 type WordMeaningProps = { word: Word; size?: FittedSize; tone?: Tone; className?: string };
 
