@@ -5,6 +5,10 @@ import type { Localized } from './language';
 export const PARTS_OF_SPEECH = ['noun', 'verb', 'particle', 'adjective', 'phrase'] as const;
 export type PartOfSpeech = (typeof PARTS_OF_SPEECH)[number];
 
+/** Entries whose meaning stands out among ordinary words, so that a question sets them beside their like. */
+export const WORD_KINDS = ['place', 'grammar'] as const;
+export type WordKind = (typeof WORD_KINDS)[number];
+
 export type Book = { id: number; order: number; titles: Localized };
 
 export type Lesson = {
@@ -23,6 +27,7 @@ export type Word = Spoken & {
   lessonId: number;
   order: number;
   pos: PartOfSpeech;
+  kind?: WordKind;
   translations: Localized;
   plural?: Spoken;
   present?: Spoken;
