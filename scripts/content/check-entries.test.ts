@@ -7,6 +7,7 @@ test.each([
   [{ word_id: 'w12' }, 'word_id "w12" is not a w and four digits'],
   [{ word_id: 'W0001' }, 'word_id "W0001" is not a w and four digits'],
   [{ pos: 'adverb' }, 'pos "adverb" is not one of noun, verb'],
+  [{ kind: 'city' }, 'kind "city" is not one of place, grammar'],
   [{ arabic: '' }, 'arabic is empty'],
   [{ arabic: 'بيت' }, 'arabic: '],
   [{ plural: 'بيوت' }, 'plural: '],

@@ -1,13 +1,13 @@
 // Rules for the rows of the lesson tables.
 
-import { PARTS_OF_SPEECH } from '@/models/content';
+import { PARTS_OF_SPEECH, WORD_KINDS } from '@/models/content';
 
 import { checkArabic, checkChoice, checkTranslations } from './cell-rules';
 import { checkRows, type Fault, faultAt, findRepeats } from './fault';
 import { type CellsOf, rowsOf, type Tables } from './tables';
 
 function checkEntry(cells: CellsOf<'entries'>): (string | false)[] {
-  const { word_id: id, arabic, pos, plural, present } = cells;
+  const { word_id: id, arabic, pos, plural, present, kind } = cells;
   const unknownPos = checkChoice('pos', pos, PARTS_OF_SPEECH);
   const takesPlural = unknownPos || pos === 'noun' || pos === 'adjective';
   const takesPresent = unknownPos || pos === 'verb';
@@ -20,6 +20,7 @@ function checkEntry(cells: CellsOf<'entries'>): (string | false)[] {
     present !== '' && checkArabic('present', present),
     present !== '' && !takesPresent && `only a verb has a present, and pos is ${pos}`,
     ...checkTranslations(cells),
+    kind !== '' && checkChoice('kind', kind, WORD_KINDS),
   ];
 }
 

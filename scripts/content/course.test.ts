@@ -52,6 +52,13 @@ test('a word has its sounds and forms, and nothing for an empty cell', () => {
   });
 });
 
+test('a word has a kind only where its table gives one', () => {
+  const wordOf = (table) => courseOf({ [LESSON]: table }).words[0];
+  expect(wordOf(lessonTable({ kind: 'place' })).kind).toBe('place');
+  expect(wordOf(lessonTable({}))).not.toHaveProperty('kind');
+  expect(wordOf(lessonTable({}).replace(/\t(kind)?$/gm, ''))).toStrictEqual(wordOf(lessonTable({})));
+});
+
 test('the JSON has one record a line', () => {
   const files = courseFiles(course);
   expect(JSON.parse(files['words.json'])).toEqual(course.words);

@@ -14,6 +14,7 @@ import {
   type Tense,
   TENSES,
   type Word,
+  type WordKind,
 } from '@/models/content';
 import { type Lang, LANGS, type Localized } from '@/models/language';
 
@@ -42,13 +43,14 @@ function toBook(cells: CellsOf<'books'>): Book {
 }
 
 function toWord(cells: CellsOf<'entries'>, lessonId: number, order: number): Word {
-  const { word_id: id, plural, present } = cells;
+  const { word_id: id, plural, present, kind } = cells;
   return {
     id,
     lessonId,
     order,
     ...spoken(cells.arabic, id),
     pos: cells.pos as PartOfSpeech,
+    ...(kind && { kind: kind as WordKind }),
     translations: localized((lang) => cells[lang]),
     ...(plural && { plural: spoken(plural, `${id}_pl`) }),
     ...(present && { present: spoken(present, `${id}_pr`) }),

@@ -20,7 +20,16 @@ export function tsv(...rows: (readonly string[])[]): string {
 
 export function entry(cells: Partial<CellsOf<'entries'>> = {}): CellsOf<'entries'> {
   const translations = { en: 'house', de: 'Haus', tr: 'ev', fr: 'maison', id: 'rumah' };
-  return { word_id: 'w0001', arabic: 'بَيْتٌ', pos: 'noun', plural: '', present: '', ...translations, ...cells };
+  return {
+    word_id: 'w0001',
+    arabic: 'بَيْتٌ',
+    pos: 'noun',
+    plural: '',
+    present: '',
+    kind: '',
+    ...translations,
+    ...cells,
+  };
 }
 
 export function lessonTable(...entries: Partial<CellsOf<'entries'>>[]): string {

@@ -3,6 +3,7 @@
 import { existsSync, readFileSync } from 'node:fs';
 
 import { CsvError, parse } from 'csv-parse/sync';
+import difference from 'lodash/difference';
 import isEqual from 'lodash/isEqual';
 import sortBy from 'lodash/sortBy';
 import zipObject from 'lodash/zipObject';
@@ -80,7 +81,12 @@ function shapeCause(cells: string[], header: string[]): string | undefined {
   return stray && `"${stray}" stands in a column without a name`;
 }
 
-export function readTable<Column extends string>(file: string, columns: readonly Column[]): Table<Column> {
+/** An optional column that the table lacks is read as empty cells. */
+export function readTable<Column extends string>(
+  file: string,
+  columns: readonly Column[],
+  optional: readonly Column[] = [],
+): Table<Column> {
   if (!existsSync(file)) {
     return { file, text: '', rows: [], faults: [{ file, cause: 'the file is missing' }] };
   }
@@ -101,7 +107,8 @@ export function readTable<Column extends string>(file: string, columns: readonly
   const { lines, faults } = splitLines(file, text);
   const [header = { line: 1, cells: [] }, ...body] = lines.filter(({ cells }) => cells.some(Boolean));
   const names = header.cells.map((name) => name.toLowerCase());
-  const wrongHeader = headerCause(names, columns);
+  const absent = difference<string>(optional, names);
+  const wrongHeader = headerCause(names, difference<string>(columns, absent));
   if (wrongHeader) {
     return refuse(header.line, wrongHeader);
   }
@@ -112,7 +119,8 @@ export function readTable<Column extends string>(file: string, columns: readonly
     if (cause) {
       faults.push({ file, line, cause });
     } else {
-      rows.push({ file, line, cells: zipObject(names, cells) as Record<Column, string> });
+      const values = columns.map((column) => cells[names.indexOf(column)] ?? '');
+      rows.push({ file, line, cells: zipObject(columns, values) as Record<Column, string> });
     }
   }
   return { file, text, rows, faults };

@@ -12,7 +12,7 @@ export const CONTENT_DIR = 'content';
 export const COLUMNS = {
   books: ['book', ...LANGS],
   lessons: ['book', 'lesson', ...LANGS],
-  entries: ['word_id', 'arabic', 'pos', 'plural', 'present', ...LANGS],
+  entries: ['word_id', 'arabic', 'pos', 'plural', 'present', ...LANGS, 'kind'],
   verbs: ['verb_id', 'word_id', 'root', ...LANGS, ...LANGS.map((lang) => `note_${lang}` as const)],
   forms: ['verb_id', 'tense', 'person', 'arabic'],
   released: ['word_id', 'arabic', 'en'],
@@ -62,7 +62,7 @@ function findLessonFiles(dir: string): string[] {
 }
 
 export function loadEntries(dir: string): TableOf<'entries'>[] {
-  return findLessonFiles(dir).map((file) => readTable(file, COLUMNS.entries));
+  return findLessonFiles(dir).map((file) => readTable(file, COLUMNS.entries, ['kind']));
 }
 
 function loadReleased(dir: string): TableOf<'released'> {
