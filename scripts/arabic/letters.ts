@@ -1,5 +1,7 @@
 // Splits a written word into letters with their marks, and refuses marks that no spelling allows.
 
+import { opensWithVowelOnStroke, STROKE } from './joining-stroke';
+
 export type Vowel = 'a' | 'i' | 'u';
 
 export type Letter = {
@@ -28,9 +30,22 @@ const DAGGER_ALIF = '\u0670';
 
 const LETTER = /[\u0621-\u063a\u0641-\u064a]/u;
 const MARK = /[\u064b-\u0652\u0670]/u;
-const LETTER_WITH_MARKS = new RegExp(`${LETTER.source}${MARK.source}*`, 'gu');
-const TATWEEL = '\u0640';
+const LETTER_WITH_MARKS = new RegExp(`(?:${LETTER.source}|${STROKE})${MARK.source}*`, 'gu');
 const PRESENTATION_FORM = /[\ufb50-\ufdff\ufe70-\ufefc]/u;
+
+/** What other keyboards and copied verses bring, and what to type for each. */
+const LOOK_ALIKES: Record<string, string> = {
+  '\u06cc': 'ي (U+064A), or ى (U+0649) for a final ā,',
+  '\u06d2': 'ي (U+064A)',
+  '\u06a9': 'ك (U+0643)',
+  '\u06aa': 'ك (U+0643)',
+  '\u06be': 'ه (U+0647)',
+  '\u06c1': 'ه (U+0647)',
+  '\u06d5': 'ه (U+0647)',
+  '\u06c3': 'ة (U+0629)',
+  '\u0671': 'ا (U+0627)',
+  '\u06e1': 'a sukun (U+0652)',
+};
 
 export function spellingError(letter: Letter, cause: string): Error {
   return new Error(`In "${letter.word}", letter ${letter.index + 1} (${letter.char}) ${cause}.`);
@@ -47,7 +62,7 @@ export function splitLetters(word: string): Letter[] {
 
 function checkCharacters(word: string): void {
   [...word].forEach((char, position) => {
-    if (LETTER.test(char) || (position > 0 && MARK.test(char))) {
+    if (LETTER.test(char) || (position > 0 ? MARK.test(char) : opensWithVowelOnStroke(word))) {
       return;
     }
     const code = char.codePointAt(0)?.toString(16).toUpperCase().padStart(4, '0');
@@ -56,8 +71,11 @@ function checkCharacters(word: string): void {
 }
 
 function describeStray(char: string): string {
-  if (char === TATWEEL) {
-    return 'is a tatweel: remove it';
+  if (char === STROKE) {
+    return 'is a tatweel, of which only one may open a suffix or close a prefix: remove it';
+  }
+  if (char in LOOK_ALIKES) {
+    return `belongs to Persian, Urdu or Quranic writing: type ${LOOK_ALIKES[char]} instead`;
   }
   if (PRESENTATION_FORM.test(char)) {
     return 'is a presentation form: type the plain letters';

@@ -20,6 +20,14 @@ test('reads shadda and its vowel in either order', () => {
   expect(toSounds('رَب\u0651\u064c')).toEqual(toSounds('رَب\u064c\u0651'));
 });
 
+test.each(['ـهُ', 'ـكُمْ', 'بِـ', 'لِـ', 'الْـ', 'آمَنَ بِـ'])('the joining stroke of %s is silent', (arabic) => {
+  expect(toSounds(arabic)).toEqual(toSounds(arabic.replace('ـ', '')));
+});
+
+test('a vowel on the joining stroke sounds like any opening vowel', () => {
+  expect(toSounds('ـِي')).toEqual(toSounds('إِي'));
+});
+
 test('names the word, the letter and the cause', () => {
   expect(() => toSounds('فِي الْبَيتِ')).toThrow('In "الْبَيتِ", letter 4 (ي) has no vowel or sukun.');
 });
@@ -29,10 +37,17 @@ test.each([
   ['فِي  بَيْتٍ', /stray space/],
   ['بَيْتٌ ', /stray space/],
   ['بَيْـتٌ', /U\+0640.*tatweel/],
+  ['ـ', /tatweel/],
+  ['ــهُ', /tatweel/],
+  ['بِــ', /tatweel/],
+  ['بـِ', /tatweel/],
+  ['ـْهُ', /tatweel/],
   ['\ufefb', /presentation form/],
   ['مَنْ؟', /U\+061F.*not an Arabic letter/],
   ['بَيْتٌ\u200f', /U\+200F/],
-  ['\u06a9َمْ', /U\+06A9/],
+  ['\u06a9َمْ', /U\+06A9.*Persian.*type ك \(U\+0643\)/],
+  ['فِ\u06cc', /U\+06CC.*Persian.*type ي \(U\+064A\), or ى/],
+  ['\u06c1ُوَ', /U\+06C1.*Urdu.*type ه \(U\+0647\)/],
   ['\u064eبَ', /mark without a letter/],
   ['كتاب', /\(ك\) has no vowel/],
   ['كِتَاب', /\(ب\) is the last letter/],

@@ -2,6 +2,7 @@
 
 import { findConsonantFault, LONG_VOWEL_LETTERS } from './consonant-faults';
 import { checkDaggerAlif, isSilent } from './irregular-spellings';
+import { STROKE, withoutStrokes } from './joining-stroke';
 import { type Letter, spellingError, splitLetters, type Vowel } from './letters';
 import { readWordStart, type WordStart } from './word-start';
 
@@ -23,7 +24,8 @@ export type Sound = ConsonantSound | VowelSound;
 
 /** In the order of CONSONANTS. */
 const ALPHABET = 'ءبتثجحخدذرزسشصضطظعغفقكلمنهوي';
-const HAMZA_SEATS = 'أإؤئ';
+/** A suffix such as ـِي is spoken alone, so it opens with a hamza as every vowel does. */
+const HAMZA_SEATS = `أإؤئ${STROKE}`;
 
 /**
  * Gives the sounds of each word as it is spoken in its phrase.
@@ -34,7 +36,7 @@ export function toSounds(arabic: string): Sound[][] {
   if (words.includes('')) {
     throw new Error(arabic.trim() ? `"${arabic}" has a stray space.` : 'The Arabic is empty.');
   }
-  const spoken = words.map((word, index) => readWord(word, index === 0));
+  const spoken = words.map((word, index) => readWord(withoutStrokes(word), index === 0));
   return spoken.map(({ sounds, lastLetter }, index) =>
     spoken[index + 1]?.joinsPrevious ? joinToWasl(sounds, lastLetter) : sounds,
   );

@@ -152,6 +152,18 @@ const RULES = {
     ['وَ', 'wa'],
     ['آمَنَ بِ', 'āmana bi'],
   ],
+  'a hyphen for the joining stroke of a prefix or suffix': [
+    ['ـهُ', '-hu'],
+    ['ـكُمْ', '-kum'],
+    ['بِـ', 'bi-'],
+    ['الْـ', 'al-'],
+    ['آمَنَ بِـ', 'āmana bi-'],
+    ['ـِي', '-ī'],
+    ['ـُونَ', '-ūna'],
+    ['ـَاتٌ', '-ātun'],
+    ['ـَةٌ', '-atun'],
+    ['ـَنَّ', '-anna'],
+  ],
   'a dot between two sounds that would read as one': [
     ['أَسْهَلُ', 'as·halu'],
     ['يُتْهِمُ', 'yut·himu'],

@@ -1,5 +1,6 @@
 // Writes the sounds of vowelled Arabic in Latin letters.
 
+import { STROKE } from './joining-stroke';
 import type { Vowel } from './letters';
 import { type Sound, toSounds } from './sounds';
 
@@ -9,9 +10,17 @@ const DIGRAPH_STARTS = ['s', 't', 'k', 'd'];
 
 /** Throws what `toSounds` throws, so it also serves as the spelling check. */
 export function transliterate(arabic: string): string {
+  const written = arabic.split(' ');
   return toSounds(arabic)
-    .map((word) => word.map((sound, index) => writeSound(sound, word[index - 1], word[index + 1])).join(''))
+    .map((sounds, index) => writeWord(sounds, written[index] ?? ''))
     .join(' ');
+}
+
+function writeWord(sounds: Sound[], written: string): string {
+  const latin = sounds
+    .map((sound, index) => writeSound(sound, sounds[index - 1], sounds[index + 1]))
+    .join('');
+  return (written.startsWith(STROKE) ? '-' : '') + latin + (written.endsWith(STROKE) ? '-' : '');
 }
 
 function writeSound(sound: Sound, previous: Sound | undefined, next: Sound | undefined): string {

@@ -1,5 +1,6 @@
 // Holds one entry against the dictionaries.
 
+import { withoutStrokes } from '../../arabic/joining-stroke';
 import type { CellsOf } from '../tables';
 import type { Dictionary, Headword, Listing, Role } from './references';
 import { agrees } from './spelling';
@@ -29,6 +30,10 @@ type Search = { agreeing: Headword[]; sameLetters: Headword[] };
 
 const CONFIRMED: Outcome = { verdict: 'confirmed', cause: '', theirs: [] };
 const ANY_ROLE: Role[] = ['singular', 'plural', 'past', 'present'];
+
+function wordsOf(cell: string): string[] {
+  return cell.split(' ').map(withoutStrokes);
+}
 
 /** The word as we spell it comes first among the spellings, and its likeliest role among the roles. */
 function search(dictionary: Dictionary, spellings: string[], roles: Role[]): Search {
@@ -91,7 +96,7 @@ function isPassive({ arabic, present }: Entry): boolean {
 }
 
 function checkHeadword(dictionary: Dictionary, entry: Entry): Outcome {
-  const words = entry.arabic.split(' ');
+  const words = wordsOf(entry.arabic);
   const [word = ''] = words;
   if (isPassive(entry)) {
     return { verdict: 'not found', cause: 'the dictionaries list no passives', theirs: [] };
@@ -124,8 +129,8 @@ function checkBelongs(form: string, { agreeing, sameLetters }: Search, name: str
 }
 
 function checkPlural(dictionary: Dictionary, entry: Entry): Outcome {
-  const [singular = ''] = entry.arabic.split(' ');
-  const [plural = '', ...rest] = entry.plural.split(' ');
+  const [singular = ''] = wordsOf(entry.arabic);
+  const [plural = '', ...rest] = wordsOf(entry.plural);
   const singulars = search(dictionary, withMasculine(singular), ['singular']);
   const isRegular = isSoundPlural(plural, singular);
   return worstOf([
@@ -135,8 +140,8 @@ function checkPlural(dictionary: Dictionary, entry: Entry): Outcome {
 }
 
 function checkPresent(dictionary: Dictionary, entry: Entry): Outcome {
-  const [past = '', ...preposition] = entry.arabic.split(' ');
-  const [present = '', ...presentPreposition] = entry.present.split(' ');
+  const [past = '', ...preposition] = wordsOf(entry.arabic);
+  const [present = '', ...presentPreposition] = wordsOf(entry.present);
   if (preposition.join(' ') !== presentPreposition.join(' ')) {
     return { verdict: 'disagreement', cause: 'the past has another preposition', theirs: [] };
   }
