@@ -2,13 +2,11 @@
 
 import { parseArgs } from 'node:util';
 
-import { checkTables } from './content/check-tables';
-import { spokenOf, toCourse } from './content/course';
-import { ASSETS_DIR, courseFiles } from './content/course-files';
-import { stopOnFaults } from './content/fault';
-import { CONTENT_DIR, loadTables } from './content/tables';
+import { buildCourse, describeCourse, loadCheckedTables } from './content/build';
+import { toCourse } from './content/course';
+import { ASSETS_DIR } from './content/course-files';
+import { CONTENT_DIR } from './content/tables';
 import { runCommand } from './shared/run-command';
-import { writeFiles } from './shared/write-files';
 
 runCommand(() => {
   const { values } = parseArgs({
@@ -18,16 +16,7 @@ runCommand(() => {
       to: { type: 'string', default: ASSETS_DIR },
     },
   });
-  const tables = loadTables(values.from);
-  stopOnFaults(checkTables(tables));
-
-  const course = toCourse(tables);
-  if (!values.check) {
-    writeFiles(values.to, courseFiles(course));
-  }
-  console.log(
-    `Books: ${course.books.length}, lessons: ${course.lessons.length}, entries: ${course.words.length}, ` +
-      `conjugated forms: ${course.forms.length}, clips: ${spokenOf(course).length}.`,
-  );
+  const course = values.check ? toCourse(loadCheckedTables(values)) : buildCourse(values);
+  console.log(describeCourse(course));
   console.log(values.check ? 'The tables have no faults.' : `Written to ${values.to}.`);
 });

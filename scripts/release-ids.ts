@@ -3,21 +3,18 @@
 import { basename } from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { checkTables } from './content/check-tables';
-import { stopOnFaults } from './content/fault';
-import { findBrokenIds, findUnlisted, toReleasedList } from './content/released-ids';
-import { CONTENT_DIR, loadTables, rowsOf } from './content/tables';
+import { loadCheckedTables } from './content/build';
+import { ASSETS_DIR } from './content/course-files';
+import { findUnlisted, toReleasedList } from './content/released-ids';
+import { CONTENT_DIR, rowsOf } from './content/tables';
 import { runCommand } from './shared/run-command';
 import { writeFiles } from './shared/write-files';
 
 runCommand(() => {
   const { values } = parseArgs({ options: { from: { type: 'string', default: CONTENT_DIR } } });
-  const tables = loadTables(values.from);
-  stopOnFaults(checkTables(tables));
-
+  const tables = loadCheckedTables({ from: values.from, to: ASSETS_DIR });
   const { released } = tables;
   const entries = rowsOf(tables.entries);
-  stopOnFaults(findBrokenIds(released.rows, entries));
 
   writeFiles(tables.dir, { [basename(released.file)]: toReleasedList(entries) });
   const added = findUnlisted(released.rows, entries).length;

@@ -4,7 +4,7 @@ import { PERSONS, TENSES } from '@/models/content';
 
 import { checkArabic, checkChoice, checkFilled, checkTranslations } from './cell-rules';
 import { checkRows, type Fault, findRepeats } from './fault';
-import { type CellsOf, formKey, rowsOf, type Tables } from './tables';
+import { allEntriesRead, type CellsOf, formKey, rowsOf, type Tables } from './tables';
 
 function checkVerb(cells: CellsOf<'verbs'>): (string | false)[] {
   return [
@@ -24,10 +24,11 @@ function checkForm({ tense, person, arabic }: CellsOf<'forms'>): (string | false
   ];
 }
 
-function checkWordLinks({ verbs, entries }: Tables): Fault[] {
-  if (entries.some(({ faults }) => faults.length > 0)) {
+function checkWordLinks(tables: Tables): Fault[] {
+  if (!allEntriesRead(tables)) {
     return [];
   }
+  const { verbs, entries } = tables;
   const words = new Map(rowsOf(entries).map(({ cells }) => [cells.word_id, cells]));
   const linkedVerbs = verbs.rows.filter(({ cells }) => cells.word_id);
   return checkRows(linkedVerbs, ({ word_id: id }) => {

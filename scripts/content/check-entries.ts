@@ -24,9 +24,9 @@ function checkEntry(cells: CellsOf<'entries'>): (string | false)[] {
   ];
 }
 
-function findMissingIds({ entries, released }: Tables): Fault[] {
+function findMissingIds({ entries, released, retired }: Tables): Fault[] {
   // The text, unlike the rows, also holds the ids of rows that could not be read.
-  const highest = [...entries, released]
+  const highest = [...entries, released, retired]
     .flatMap(({ text }) => text.match(/\bw\d{4}\b/g) ?? [])
     .reduce((max, id) => Math.max(max, Number(id.slice(1))), 0);
   return rowsOf(entries)

@@ -1,12 +1,9 @@
-import { spawnSync } from 'node:child_process';
 import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { LESSON, lessonTable, tsv, withCourse } from './sample-course';
+import { LESSON, lessonTable, runScript as run, tsv, withCourse } from './sample-course';
 import { COLUMNS } from './tables';
 
-const run = (script, ...args) =>
-  spawnSync(process.execPath, ['--import', 'tsx', `scripts/${script}.ts`, ...args], { encoding: 'utf8' });
 const read = (...path) => readFileSync(join(...path), 'utf8');
 
 describe('npm run content', () => {
@@ -16,7 +13,8 @@ describe('npm run content', () => {
       const snapshot = () => Object.fromEntries(readdirSync(out).map((name) => [name, read(out, name)]));
       expect(run('build-content', '--from', dir, '--to', out).status).toBe(0);
       const written = snapshot();
-      expect(Object.keys(written)).toHaveLength(7);
+      expect(Object.keys(written)).toHaveLength(8);
+      expect(written['merged-ids.json']).toBe('{}\n');
       expect(JSON.parse(written['words.json'])).toMatchObject([{ id: 'w0001' }]);
 
       writeFileSync(join(dir, LESSON), lessonTable({ en: 'home' }, { word_id: 'w0002', pos: 'nuon' }));

@@ -11,12 +11,16 @@ export const JSON_FILES: Record<keyof Course, string> = {
   words: 'words.json',
   verbs: 'conjugation-verbs.json',
   forms: 'conjugation-forms.json',
+  mergedIds: 'merged-ids.json',
 };
 
 const NOTICE = '// Written by `npm run content`. Edit the tables in content/ instead.';
 
 /** One record a line, so that a diff shows which entries changed. */
-function toJson(records: object[]): string {
+function toJson(records: Course[keyof Course]): string {
+  if (!Array.isArray(records)) {
+    return `${JSON.stringify(records, null, 2)}\n`;
+  }
   return `[${records.map((record) => `\n${JSON.stringify(record)}`).join(',')}\n]\n`;
 }
 

@@ -19,6 +19,7 @@ import {
 import { type Lang, LANGS, type Localized } from '@/models/language';
 
 import { transliterate } from '../arabic/transliterate';
+import { toMergedIds } from './retired-ids';
 import { type CellsOf, formKey, lessonFile, type Tables } from './tables';
 
 export type Course = {
@@ -27,6 +28,8 @@ export type Course = {
   words: Word[];
   verbs: ConjugationVerb[];
   forms: ConjugationForm[];
+  /** From each merged id to the id that now stands for it. */
+  mergedIds: Record<string, string>;
 };
 
 function localized(textOf: (lang: Lang) => string): Localized {
@@ -108,6 +111,7 @@ export function toCourse(tables: Tables): Course {
     words: lessons.flatMap(({ words }) => words),
     verbs,
     forms,
+    mergedIds: toMergedIds(tables.retired.rows.map(({ cells }) => cells)),
   };
 }
 

@@ -22,5 +22,6 @@ export function shippedCourse(): Course {
     words: readPart('words'),
     verbs: readPart('verbs'),
     forms: readPart('forms'),
+    mergedIds: readPart('mergedIds'),
   };
 }

@@ -21,6 +21,7 @@ test.each([
   ['a new word', { w0005: ['بَابٌ', 'door'] }],
   ['a new homonym', { w0005: ['عَيْنٌ', 'spy'] }],
   ['corrected Arabic', { w0002: ['مَنْزَلٌ', 'house'] }],
+  ['a joining stroke with corrected English', { w0001: ['بَيْتٌـ', 'home'] }],
   ['corrected English', { w0001: ['بَيْتٌ', 'home'] }],
   ['corrected English of a homonym', { w0004: ['عَيْنٌ', 'source of water'] }],
 ])('allows %s', (_, changes) => {
@@ -29,7 +30,7 @@ test.each([
 
 test('catches an id that disappears', () => {
   expect(broken({ w0001: null })).toEqual([
-    'released:2: w0001 was released as بَيْتٌ "house" and is in no lesson',
+    expect.stringMatching(/^released:2: w0001 .*"house" and is in no lesson.*content:retire -- w0001/),
   ]);
 });
 

@@ -3,8 +3,9 @@
 import intersection from 'lodash/intersection';
 import sortBy from 'lodash/sortBy';
 
+import { STROKE } from '../arabic/joining-stroke';
 import { type Fault, faultAt } from './fault';
-import { toTableLine } from './table-line';
+import { toTableText } from './table-line';
 import { type CellsOf, COLUMNS, type RowOf } from './tables';
 
 type Identity = CellsOf<'released'>;
@@ -39,12 +40,20 @@ function move(own: Identity, entries: Listed[]): string | undefined {
 }
 
 function replacement(entry: Identity, own: Identity): string | undefined {
-  if (entry.arabic === own.arabic || entry.en === own.en) {
+  const isSameArabic = entry.arabic.replaceAll(STROKE, '') === own.arabic.replaceAll(STROKE, '');
+  if (isSameArabic || entry.en === own.en) {
     return undefined;
   }
   return (
     `${own.word_id} was released as ${describe(own)} and is now ${describe(entry)}; another word needs a new id. ` +
     'To correct both the Arabic and the English, change one, run npm run content:release, then change the other'
+  );
+}
+
+function disappearance(own: Identity): string {
+  return (
+    `${own.word_id} was released as ${describe(own)} and is in no lesson. Put its row back, or run ` +
+    `npm run content:retire -- ${own.word_id}, with --into KEPT_ID if another word stands for it`
   );
 }
 
@@ -55,9 +64,7 @@ export function findBrokenIds(released: Listed[], entries: Listed[]): Fault[] {
   return released.flatMap((row) => {
     const entry = entriesById.get(row.cells.word_id);
     if (!entry) {
-      return [
-        faultAt(row, `${row.cells.word_id} was released as ${describe(row.cells)} and is in no lesson`),
-      ];
+      return [faultAt(row, disappearance(row.cells))];
     }
     if (isUnchanged(entry.cells, row.cells)) {
       return [];
@@ -76,8 +83,6 @@ export function findUnlisted(released: Listed[], entries: Listed[]): Listed[] {
 }
 
 export function toReleasedList(entries: Listed[]): string {
-  const rows = sortBy(entries, ({ cells }) => cells.word_id).map(({ cells }) =>
-    COLUMNS.released.map((column) => cells[column]),
-  );
-  return [COLUMNS.released, ...rows].map(toTableLine).join('');
+  const words = entries.map(({ cells }) => cells);
+  return toTableText(COLUMNS.released, sortBy(words, 'word_id'));
 }

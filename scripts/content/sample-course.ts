@@ -1,5 +1,6 @@
 // A small course in a temporary folder, for tests.
 
+import { spawnSync, type SpawnSyncReturns } from 'node:child_process';
 import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { dirname, join, sep } from 'node:path';
@@ -39,7 +40,7 @@ export function lessonTable(...entries: Partial<CellsOf<'entries'>>[]): string {
   );
 }
 
-const SAMPLE: Files = {
+export const SAMPLE: Files = {
   'books.tsv': tsv(COLUMNS.books, ['1', 'Book 1', 'Buch 1', '', '', '']),
   'lessons.tsv': tsv(COLUMNS.lessons, ['1', '1', 'This is', '', '', '', '']),
   [LESSON]: lessonTable({}),
@@ -47,10 +48,10 @@ const SAMPLE: Files = {
   'conjugation.tsv': tsv(COLUMNS.forms),
 };
 
-export function withCourse<T>(files: Files, action: (dir: string) => T): T {
+export function withFiles<T>(files: Files, action: (dir: string) => T): T {
   const dir = mkdtempSync(join(tmpdir(), 'course-'));
   try {
-    for (const [name, text] of Object.entries({ ...SAMPLE, ...files })) {
+    for (const [name, text] of Object.entries(files)) {
       if (text !== null) {
         mkdirSync(dirname(join(dir, name)), { recursive: true });
         writeFileSync(join(dir, name), text);
@@ -60,6 +61,16 @@ export function withCourse<T>(files: Files, action: (dir: string) => T): T {
   } finally {
     rmSync(dir, { recursive: true });
   }
+}
+
+export function withCourse<T>(files: Files, action: (dir: string) => T): T {
+  return withFiles({ ...SAMPLE, ...files }, action);
+}
+
+export function runScript(name: string, ...args: string[]): SpawnSyncReturns<string> {
+  return spawnSync(process.execPath, ['--import', 'tsx', `scripts/${name}.ts`, ...args], {
+    encoding: 'utf8',
+  });
 }
 
 export function faultsOf(files: Files): string[] {

@@ -10,7 +10,12 @@ import zipObject from 'lodash/zipObject';
 
 import type { Fault } from './fault';
 
-export type Row<Column extends string> = { file: string; line: number; cells: Record<Column, string> };
+export type Row<Column extends string> = {
+  file: string;
+  line: number;
+  lastLine: number;
+  cells: Record<Column, string>;
+};
 
 export type Table<Column extends string> = {
   file: string;
@@ -20,7 +25,7 @@ export type Table<Column extends string> = {
   faults: Fault[];
 };
 
-type Line = { line: number; cells: string[] };
+type Line = { line: number; lastLine: number; cells: string[] };
 
 /** NFC also puts a vowel and its shadda in one order. \p{Cf} holds the invisible direction marks. */
 function clean(cell: string): string {
@@ -41,7 +46,7 @@ function splitLines(file: string, text: string): { lines: Line[]; faults: Fault[
       relax_column_count: true,
       relax_quotes: true,
       on_record: (cells: string[], info) => {
-        lines.push({ line, cells: cells.map(clean) });
+        lines.push({ line, lastLine: info.lines, cells: cells.map(clean) });
         line = info.lines + 1;
         return null;
       },
@@ -114,13 +119,13 @@ export function readTable<Column extends string>(
   }
 
   const rows: Row<Column>[] = [];
-  for (const { line, cells } of body) {
+  for (const { line, lastLine, cells } of body) {
     const cause = shapeCause(cells, names);
     if (cause) {
       faults.push({ file, line, cause });
     } else {
       const values = columns.map((column) => cells[names.indexOf(column)] ?? '');
-      rows.push({ file, line, cells: zipObject(columns, values) as Record<Column, string> });
+      rows.push({ file, line, lastLine, cells: zipObject(columns, values) as Record<Column, string> });
     }
   }
   return { file, text, rows, faults };

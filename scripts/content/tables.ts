@@ -5,6 +5,7 @@ import { join } from 'node:path';
 
 import { LANGS } from '@/models/language';
 
+import type { Fault } from './fault';
 import { readTable, type Row, type Table } from './table';
 
 export const CONTENT_DIR = 'content';
@@ -16,6 +17,7 @@ export const COLUMNS = {
   verbs: ['verb_id', 'word_id', 'root', ...LANGS, ...LANGS.map((lang) => `note_${lang}` as const)],
   forms: ['verb_id', 'tense', 'person', 'arabic'],
   released: ['word_id', 'arabic', 'en'],
+  retired: ['word_id', 'arabic', 'en', 'merged_into'],
 } as const;
 
 type Kind = keyof typeof COLUMNS;
@@ -32,6 +34,7 @@ export type Tables = {
   verbs: TableOf<'verbs'>;
   forms: TableOf<'forms'>;
   released: TableOf<'released'>;
+  retired: TableOf<'retired'>;
 };
 
 // A lesson saved as .csv or .txt is read too, so that the build can say that it is misnamed.
@@ -65,9 +68,9 @@ export function loadEntries(dir: string): TableOf<'entries'>[] {
   return findLessonFiles(dir).map((file) => readTable(file, COLUMNS.entries, ['kind']));
 }
 
-function loadReleased(dir: string): TableOf<'released'> {
-  const file = join(dir, 'released-ids.tsv');
-  return existsSync(file) ? readTable(file, COLUMNS.released) : { file, text: '', rows: [], faults: [] };
+/** A list of ids has no file until a command first writes it. */
+function loadIdList<Column extends string>(file: string, columns: readonly Column[]): Table<Column> {
+  return existsSync(file) ? readTable(file, columns) : { file, text: '', rows: [], faults: [] };
 }
 
 export function loadTables(dir: string): Tables {
@@ -78,10 +81,20 @@ export function loadTables(dir: string): Tables {
     entries: loadEntries(dir),
     verbs: readTable(join(dir, 'verbs.tsv'), COLUMNS.verbs),
     forms: readTable(join(dir, 'conjugation.tsv'), COLUMNS.forms),
-    released: loadReleased(dir),
+    released: loadIdList(join(dir, 'released-ids.tsv'), COLUMNS.released),
+    retired: loadIdList(join(dir, 'retired-ids.tsv'), COLUMNS.retired),
   };
 }
 
 export function rowsOf(entries: TableOf<'entries'>[]): RowOf<'entries'>[] {
   return entries.flatMap((table) => table.rows);
+}
+
+export function readingFaults({ books, lessons, entries, verbs, forms, released, retired }: Tables): Fault[] {
+  return [books, lessons, ...entries, verbs, forms, released, retired].flatMap((table) => table.faults);
+}
+
+/** If not, a word that seems to be in no lesson may only be unreadable. */
+export function allEntriesRead({ entries }: Tables): boolean {
+  return entries.every(({ faults }) => faults.length === 0);
 }

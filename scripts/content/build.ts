@@ -1,0 +1,30 @@
+// The steps from the tables to the bundled course, shared by the content commands.
+
+import { checkTables } from './check-tables';
+import { type Course, spokenOf, toCourse } from './course';
+import { courseFiles } from './course-files';
+import { stopOnFaults } from './fault';
+import { loadTables, type Tables } from './tables';
+import { writeFiles } from '../shared/write-files';
+
+export type Folders = { from: string; to: string };
+
+/** Throws with every fault that the tables have. */
+export function loadCheckedTables({ from }: Folders): Tables {
+  const tables = loadTables(from);
+  stopOnFaults(checkTables(tables));
+  return tables;
+}
+
+export function buildCourse(folders: Folders): Course {
+  const course = toCourse(loadCheckedTables(folders));
+  writeFiles(folders.to, courseFiles(course));
+  return course;
+}
+
+export function describeCourse(course: Course): string {
+  return (
+    `Books: ${course.books.length}, lessons: ${course.lessons.length}, entries: ${course.words.length}, ` +
+    `conjugated forms: ${course.forms.length}, clips: ${spokenOf(course).length}.`
+  );
+}
