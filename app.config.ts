@@ -56,8 +56,12 @@ const config: ExpoConfig = {
       'expo-audio',
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
     ],
+    // Built with Xcode 27, an app without the scene life cycle crashes at launch on iOS 27.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     // Without the list, iOS offers the app only English and system dialogs ignore the other four.
     ['expo-localization', { supportsRTL: false, supportedLocales: { ios: ['en', 'de', 'tr', 'fr', 'id'] } }],
+    // Android would lay a scrim of its own behind its three buttons, over the app's theme.
+    ['expo-navigation-bar', { enforceContrast: false }],
     [
       'expo-splash-screen',
       { image: './assets/icons/mark.png', imageWidth: 240, backgroundColor: palette.light.fill },

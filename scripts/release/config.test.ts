@@ -19,12 +19,14 @@ function introspect(variant) {
     android.manifest.manifest['uses-permission']
       .filter(({ $ }) => ($['tools:node'] === 'remove') === isBlocked)
       .map(({ $ }) => $['android:name'].replace('android.permission.', ''));
+  const byName = (items) => Object.fromEntries(items.map(({ $, _ }) => [$.name, _]));
   return {
     config,
     asked: permissions(false),
     blocked: permissions(true),
     application: android.manifest.manifest.application[0],
-    strings: Object.fromEntries(android.strings.resources.string.map(({ $, _ }) => [$.name, _])),
+    strings: byName(android.strings.resources.string),
+    theme: byName(android.styles.resources.style.find(({ $ }) => $.name === 'AppTheme').item),
     ...ios,
   };
 }
@@ -34,6 +36,15 @@ let development;
 beforeAll(() => {
   release = introspect(undefined);
   development = introspect('development');
+});
+
+test('both variants adopt the scene life cycle, without which iOS 27 stops the app at launch', () => {
+  for (const { infoPlist } of [release, development]) {
+    expect(infoPlist).toHaveProperty(
+      'UIApplicationSceneManifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication',
+      [expect.objectContaining({ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' })],
+    );
+  }
 });
 
 describe('the default configuration', () => {
@@ -82,6 +93,12 @@ describe('the default configuration', () => {
   test("follows the phone's theme", () => {
     expect(release.strings.expo_system_ui_user_interface_style).toBe('automatic');
     expect(release.infoPlist.UIUserInterfaceStyle).toBe('Automatic');
+  });
+
+  test("lets the app's theme show through Android's navigation bar", () => {
+    expect(release.theme['android:enforceNavigationBarContrast']).toBe('false');
+    // Android 8 and 9 lack that attribute, so the library reads its own.
+    expect(release.theme.expoEnforceNavigationBarContrast).toBe('false');
   });
 
   test("leaves the phone's backup on", () => {
