@@ -45,6 +45,11 @@ test.each([
   expect(faultsOf(files(changes))).toEqual([`verbs.tsv:2: ${cause}`]);
 });
 
+test('capitals in a verb id, tense or person change nothing', () => {
+  const capitals = allForms.map((cells) => cells.map((cell) => cell.toUpperCase()));
+  expect(courseOf(files({ verb_id: 'Kataba' }, capitals))).toEqual(courseOf(files()));
+});
+
 test('refuses a verb id that could not name a clip', () => {
   expect(faultsOf(files({ verb_id: '../kataba' }))).toContainEqual(expect.stringContaining('letters a to z'));
 });

@@ -1,11 +1,10 @@
-import { faultsOf, LESSON, lessonTable, tsv } from './sample-course';
+import { courseOf, faultsOf, LESSON, lessonTable, tsv } from './sample-course';
 import { COLUMNS } from './tables';
 
 const faultsOfRows = (...rows) => faultsOf({ [LESSON]: lessonTable(...rows) });
 
 test.each([
   [{ word_id: 'w12' }, 'word_id "w12" is not a w and four digits'],
-  [{ word_id: 'W0001' }, 'word_id "W0001" is not a w and four digits'],
   [{ pos: 'adverb' }, 'pos "adverb" is not one of noun, verb'],
   [{ kind: 'city' }, 'kind "city" is not one of place, grammar'],
   [{ arabic: '' }, 'arabic is empty'],
@@ -32,6 +31,11 @@ test.each([
   [{ arabic: 'لَيْسَ', pos: 'verb' }],
 ])('accepts %j', (cells) => {
   expect(faultsOfRows(cells)).toEqual([]);
+});
+
+test('capitals in an id or a fixed choice change nothing', () => {
+  const { words } = courseOf({ [LESSON]: lessonTable({ word_id: 'W0001', pos: 'Noun', kind: 'PLACE' }) });
+  expect(words).toMatchObject([{ id: 'w0001', audioFile: 'w0001.mp3', pos: 'noun', kind: 'place' }]);
 });
 
 test('lists every fault of every row', () => {

@@ -27,7 +27,7 @@ function checkEntry(cells: CellsOf<'entries'>): (string | false)[] {
 function findMissingIds({ entries, released, retired }: Tables): Fault[] {
   // The text, unlike the rows, also holds the ids of rows that could not be read.
   const highest = [...entries, released, retired]
-    .flatMap(({ text }) => text.match(/\bw\d{4}\b/g) ?? [])
+    .flatMap(({ text }) => text.match(/\bw\d{4}\b/gi) ?? [])
     .reduce((max, id) => Math.max(max, Number(id.slice(1))), 0);
   return rowsOf(entries)
     .filter(({ cells }) => !cells.word_id)

@@ -103,6 +103,12 @@ test('the word of an example verb is not retired', () => {
   );
 });
 
+test('the other rows keep their notes, and a note of several lines leaves with its row', () => {
+  const [header, first, second] = lessonTable(home, house).split('\n');
+  const { texts } = plan({ [LESSON]: `${header}\tnotes\n${first}\t"a\nb"\n${second}\tkeep\n` }, 'w0002');
+  expect(Object.values(texts)).toContain(`${header}\tnotes\n${second}\tkeep\n`);
+});
+
 test('retiring an id again keeps its heir, unless another is named', () => {
   const files = retired(['w0009', 'w0001']);
   expect(plan(files, 'w0009').word.merged_into).toBe('w0001');

@@ -17,6 +17,13 @@ describe('a table saved another way gives the same course', () => {
     ['quoted cells after a byte-order mark', `\uFEFF${eachCell('"$&"')}`],
     ['blank rows', `\n${plain.replaceAll('\n', '\n\n\t\t\t\n \n')}`],
     ['an empty last column', plain.replaceAll('\n', '\t\n')],
+    ['a column of notes', `${header}\tNotes\n${first}\t"- ask\nagain; page 12"\n${second}\t\n`],
+    ['a first column of row numbers', `Nr.\t${header}\n1\t${first}\n2\t${second}\n`],
+    [
+      'a row with nothing but a note',
+      `${header}\tnotes\n${first}\t\n${second}\t\n${header.replace(/\w/g, '')}\tdone\n`,
+    ],
+    ['a header in words', plain.replace('word_id', 'Word ID')],
     ['a header in capitals', plain.replace(header, header.toUpperCase())],
     ['columns in another order', plain.replace(/^(\w+)\t([^\t]+)/gm, '$2\t$1')],
     ['stray spaces', eachCell(' $&  ').replaceAll(' ', '  ')],
@@ -39,8 +46,14 @@ describe('a table saved another way gives the same course', () => {
 describe('a table that cannot be read is refused with its line and cause', () => {
   test.each([
     ['an empty file', '', /:1: .*header.*has nothing/],
-    ['a wrong header', plain.replace('plural', 'plurals'), /:1: .*header.*"plurals"/],
-    ['an unknown column', `${header}\tes\n${first}\tcasa\n`, /:1: .*header.*"es"/],
+    ['a wrong header', plain.replace('plural', 'plurals'), /:1: the header lacks plural;.*"plurals"/],
+    ['a column that is there twice', `${header}\ten\n${first}\tsalt\n`, /:1: the header has en twice/],
+    ['a title above the header', `Lesson 1\n${plain}`, /:1: the first row must be the header/],
+    [
+      'a note that swallows a row',
+      `${header}\tnotes\n${first}\t"ask\n${second}\tlater"\n`,
+      /:2: .*quotation mark/,
+    ],
     ['a control character', plain.replace('sugar', '\u001Bsugar'), /:2: .*control character/],
     ['semicolons', plain.replaceAll('\t', ';'), /:1: .*separated by tabs/],
     ['a missing cell', plain.replace('\tnoun', ''), /:2: the row has 10 cells, but the header has 11/],

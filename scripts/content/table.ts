@@ -4,8 +4,6 @@ import { existsSync, readFileSync } from 'node:fs';
 
 import { CsvError, parse } from 'csv-parse/sync';
 import difference from 'lodash/difference';
-import isEqual from 'lodash/isEqual';
-import sortBy from 'lodash/sortBy';
 import zipObject from 'lodash/zipObject';
 
 import type { Fault } from './fault';
@@ -63,30 +61,45 @@ function splitLines(file: string, text: string): { lines: Line[]; faults: Fault[
   return { lines, faults: [] };
 }
 
-function headerCause(header: string[], columns: readonly string[]): string | undefined {
-  const names = header.filter(Boolean);
-  if (isEqual(sortBy(names), sortBy(columns))) {
-    return undefined;
+function headerCause(
+  header: string[],
+  columns: readonly string[],
+  optional: readonly string[],
+): string | undefined {
+  const required = difference(columns, optional);
+  const missing = difference(required, header);
+  const found =
+    header
+      .filter(Boolean)
+      .map((name) => `"${name}"`)
+      .join(', ') || 'nothing';
+  if (missing.length === required.length) {
+    return `the first row must be the header ${required.join(', ')}, separated by tabs, but it has ${found}`;
   }
-  const found = names.map((name) => `"${name}"`).join(', ') || 'nothing';
-  return `the first row must be the header ${columns.join(', ')}, separated by tabs, but it has ${found}`;
+  if (missing.length > 0) {
+    return `the header lacks ${missing.join(', ')}; it has ${found}`;
+  }
+  const repeated = columns.find((name) => header.indexOf(name) !== header.lastIndexOf(name));
+  return repeated && `the header has ${repeated} twice; rename or delete one of the two columns`;
 }
 
-function shapeCause(cells: string[], header: string[]): string | undefined {
-  if (cells.some((cell) => /[\t\n]/.test(cell))) {
+function shapeCause(cells: string[], header: string[], columns: readonly string[]): string | undefined {
+  const readCells = cells.filter((_, index) => columns.includes(header[index] ?? ''));
+  // A note may have several lines, but a tab in it is the sign of a swallowed row.
+  if (cells.some((cell) => cell.includes('\t')) || readCells.some((cell) => cell.includes('\n'))) {
     return 'a cell holds a line break or a tab, or opens a quotation mark (") that a later cell closes';
   }
-  if (cells.some((cell) => /\p{Cc}/u.test(cell))) {
+  if (readCells.some((cell) => /\p{Cc}/u.test(cell))) {
     return 'a cell holds an invisible control character; type it again';
   }
   if (cells.length !== header.length) {
     return `the row has ${cells.length} cells, but the header has ${header.length} (an empty cell needs its tab)`;
   }
   const stray = cells.find((cell, index) => cell && !header[index]);
-  return stray && `"${stray}" stands in a column without a name`;
+  return stray && `"${stray}" stands in a column without a name; if it is a note, head the column "notes"`;
 }
 
-/** An optional column that the table lacks is read as empty cells. */
+/** An optional column that the table lacks is read as empty cells. Any further column holds the editor's notes. */
 export function readTable<Column extends string>(
   file: string,
   columns: readonly Column[],
@@ -111,20 +124,19 @@ export function readTable<Column extends string>(
 
   const { lines, faults } = splitLines(file, text);
   const [header = { line: 1, cells: [] }, ...body] = lines.filter(({ cells }) => cells.some(Boolean));
-  const names = header.cells.map((name) => name.toLowerCase());
-  const absent = difference<string>(optional, names);
-  const wrongHeader = headerCause(names, difference<string>(columns, absent));
+  const names = header.cells.map((name) => name.toLowerCase().replaceAll(' ', '_'));
+  const wrongHeader = headerCause(names, columns, optional);
   if (wrongHeader) {
     return refuse(header.line, wrongHeader);
   }
 
   const rows: Row<Column>[] = [];
   for (const { line, lastLine, cells } of body) {
-    const cause = shapeCause(cells, names);
+    const cause = shapeCause(cells, names, columns);
+    const values = columns.map((column) => cells[names.indexOf(column)] ?? '');
     if (cause) {
       faults.push({ file, line, cause });
-    } else {
-      const values = columns.map((column) => cells[names.indexOf(column)] ?? '');
+    } else if (values.some(Boolean)) {
       rows.push({ file, line, lastLine, cells: zipObject(columns, values) as Record<Column, string> });
     }
   }

@@ -3,6 +3,8 @@
 import { existsSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 
+import mapValues from 'lodash/mapValues';
+
 import { LANGS } from '@/models/language';
 
 import type { Fault } from './fault';
@@ -19,6 +21,9 @@ export const COLUMNS = {
   released: ['word_id', 'arabic', 'en'],
   retired: ['word_id', 'arabic', 'en', 'merged_into'],
 } as const;
+
+/** A spreadsheet capitalizes what is typed, which changes nothing in these. */
+const CODE_COLUMNS = ['word_id', 'pos', 'kind', 'verb_id', 'tense', 'person'];
 
 type Kind = keyof typeof COLUMNS;
 export type RowOf<K extends Kind> = Row<(typeof COLUMNS)[K][number]>;
@@ -64,8 +69,18 @@ function findLessonFiles(dir: string): string[] {
     .sort();
 }
 
+function withLowerCaseCodes<Column extends string>(table: Table<Column>): Table<Column> {
+  const rows = table.rows.map((row) => ({
+    ...row,
+    cells: mapValues(row.cells, (text, column) =>
+      CODE_COLUMNS.includes(column) ? text.toLowerCase() : text,
+    ),
+  }));
+  return { ...table, rows };
+}
+
 export function loadEntries(dir: string): TableOf<'entries'>[] {
-  return findLessonFiles(dir).map((file) => readTable(file, COLUMNS.entries, ['kind']));
+  return findLessonFiles(dir).map((file) => withLowerCaseCodes(readTable(file, COLUMNS.entries, ['kind'])));
 }
 
 /** A list of ids has no file until a command first writes it. */
@@ -79,8 +94,8 @@ export function loadTables(dir: string): Tables {
     books: readTable(join(dir, 'books.tsv'), COLUMNS.books),
     lessons: readTable(join(dir, 'lessons.tsv'), COLUMNS.lessons),
     entries: loadEntries(dir),
-    verbs: readTable(join(dir, 'verbs.tsv'), COLUMNS.verbs),
-    forms: readTable(join(dir, 'conjugation.tsv'), COLUMNS.forms),
+    verbs: withLowerCaseCodes(readTable(join(dir, 'verbs.tsv'), COLUMNS.verbs)),
+    forms: withLowerCaseCodes(readTable(join(dir, 'conjugation.tsv'), COLUMNS.forms)),
     released: loadIdList(join(dir, 'released-ids.tsv'), COLUMNS.released),
     retired: loadIdList(join(dir, 'retired-ids.tsv'), COLUMNS.retired),
   };
