@@ -2,17 +2,19 @@
 
 import { checkTables } from './check-tables';
 import { type Course, spokenOf, toCourse } from './course';
-import { courseFiles } from './course-files';
+import { ASSETS_DIR, courseFiles } from './course-files';
 import { stopOnFaults } from './fault';
+import { readLastBuild } from './read-course';
 import { loadTables, type Tables } from './tables';
 import { writeFiles } from '../shared/write-files';
 
 export type Folders = { from: string; to: string };
 
 /** Throws with every fault that the tables have. */
-export function loadCheckedTables({ from }: Folders): Tables {
+export function loadCheckedTables({ from, to }: Folders): Tables {
   const tables = loadTables(from);
-  stopOnFaults(checkTables(tables));
+  // A first build into another folder is held against the bundled course.
+  stopOnFaults(checkTables(tables, readLastBuild(to) ?? readLastBuild(ASSETS_DIR)));
   return tables;
 }
 

@@ -3,6 +3,8 @@
 import { checkConjugation } from './check-conjugation';
 import { checkEntries } from './check-entries';
 import { checkOutline } from './check-outline';
+import { checkShifts } from './check-shifts';
+import type { Course } from './course';
 import type { Fault } from './fault';
 import { findBrokenIds } from './released-ids';
 import { checkRetired, idsOf } from './retired-ids';
@@ -14,14 +16,16 @@ function checkReleased({ entries, released, retired }: Tables): Fault[] {
   return findBrokenIds(living, rowsOf(entries));
 }
 
-export function checkTables(tables: Tables): Fault[] {
+/** `built` is the course as it was last built, if it ever was. */
+export function checkTables(tables: Tables, built?: Course): Fault[] {
   const faults = [
     ...readingFaults(tables),
     ...checkOutline(tables),
     ...checkEntries(tables),
     ...checkConjugation(tables),
     ...checkRetired(tables),
+    ...(built ? checkShifts(tables, built) : []),
   ];
-  // An unreadable row or a missing file would show up again as words that are gone.
+  // An unreadable row or a shifted column would show up again as words that are gone or replaced.
   return faults.length > 0 ? faults : checkReleased(tables);
 }

@@ -1,6 +1,7 @@
 import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { buildCourse } from './build';
 import { LESSON, lessonTable, runScript as run, tsv, withCourse } from './sample-course';
 import { COLUMNS } from './tables';
 
@@ -22,6 +23,20 @@ describe('npm run content', () => {
       expect(status).toBe(1);
       expect(stderr).toContain(`${join(dir, LESSON)}:3: pos "nuon"`);
       expect(snapshot()).toEqual(written);
+    });
+  });
+
+  test('holds the tables against its last build, so two cells can be swapped only one at a time', () => {
+    const table = (house, door) => lessonTable({ de: house }, { word_id: 'w0002', arabic: 'بَابٌ', de: door });
+    withCourse({}, (dir) => {
+      const build = (...german) => {
+        writeFileSync(join(dir, LESSON), table(...german));
+        return buildCourse({ from: dir, to: join(dir, 'out') });
+      };
+      build('Tür', 'Haus');
+      expect(() => build('Haus', 'Tür')).toThrow('the column de has shifted');
+      build('Haus', 'Haus');
+      expect(build('Haus', 'Tür').words[1].translations.de).toBe('Tür');
     });
   });
 

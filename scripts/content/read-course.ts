@@ -1,6 +1,6 @@
 // Reads the generated course back.
 
-import { readFileSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import type { Course } from './course';
@@ -11,17 +11,29 @@ export function readPart<Part extends keyof Course>(part: Part, dir = ASSETS_DIR
   try {
     return JSON.parse(readFileSync(path, 'utf8'));
   } catch (error) {
-    throw new Error(`Cannot read ${path} (${(error as Error).message}). Run npm run content first.`);
+    const advice = existsSync(path)
+      ? 'Restore it from Git, then run npm run content'
+      : 'Run npm run content first';
+    throw new Error(`Cannot read ${path} (${(error as Error).message}). ${advice}.`);
   }
 }
 
-export function shippedCourse(): Course {
+function readCourse(dir: string): Course {
   return {
-    books: readPart('books'),
-    lessons: readPart('lessons'),
-    words: readPart('words'),
-    verbs: readPart('verbs'),
-    forms: readPart('forms'),
-    mergedIds: readPart('mergedIds'),
+    books: readPart('books', dir),
+    lessons: readPart('lessons', dir),
+    words: readPart('words', dir),
+    verbs: readPart('verbs', dir),
+    forms: readPart('forms', dir),
+    mergedIds: readPart('mergedIds', dir),
   };
+}
+
+export function shippedCourse(): Course {
+  return readCourse(ASSETS_DIR);
+}
+
+export function readLastBuild(dir: string): Course | undefined {
+  const isBuilt = Object.values(JSON_FILES).every((name) => existsSync(join(dir, name)));
+  return isBuilt ? readCourse(dir) : undefined;
 }

@@ -73,9 +73,9 @@ export function runScript(name: string, ...args: string[]): SpawnSyncReturns<str
   });
 }
 
-export function faultsOf(files: Files): string[] {
+export function faultsOf(files: Files, built?: Course): string[] {
   return withCourse(files, (dir) =>
-    describeFaults(checkTables(loadTables(dir))).map((line) =>
+    describeFaults(checkTables(loadTables(dir), built)).map((line) =>
       line.replaceAll(dir + sep, '').replaceAll(sep, '/'),
     ),
   );
