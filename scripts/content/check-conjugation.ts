@@ -2,7 +2,7 @@
 
 import { PERSONS, TENSES } from '@/models/content';
 
-import { checkArabic, checkChoice, checkFilled, checkTranslations } from './cell-rules';
+import { checkArabic, checkChoice, checkNotes, checkTranslations } from './cell-rules';
 import { checkRows, type Fault, findRepeats } from './fault';
 import { allEntriesRead, type CellsOf, formKey, rowsOf, type Tables } from './tables';
 
@@ -12,7 +12,7 @@ function checkVerb(cells: CellsOf<'verbs'>): (string | false)[] {
     !/^[ء-ي]( [ء-ي]){2}$/.test(cells.root) &&
       `root "${cells.root}" is not three Arabic letters separated by spaces`,
     ...checkTranslations(cells),
-    checkFilled('note_en', cells.note_en),
+    ...checkNotes(cells),
   ];
 }
 

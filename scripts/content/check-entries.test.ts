@@ -18,6 +18,9 @@ test.each([
   [{ de: 'Haus (n.' }, 'de "Haus (n." has unbalanced'],
   [{ de: 'Haus )n.(' }, 'de "Haus )n.(" has unbalanced'],
   [{ en: 'house, home, room, tent' }, 'en "house, home, room, tent" has 4 senses'],
+  [{ en: 'house; home' }, 'en "house; home" has ";" outside brackets; put a comma'],
+  [{ en: 'house/home' }, 'en "house/home" has "/" outside brackets; put a comma'],
+  [{ en: 'house، home' }, 'en "house، home" has "،" outside brackets; put a comma'],
   [{ fr: '(maison)' }, 'fr "(maison)" has a sense with nothing outside brackets'],
   [{ id: 'rumah,' }, 'id "rumah," has a sense with nothing outside brackets'],
 ])('refuses %j', (cells, cause) => {
@@ -28,6 +31,7 @@ test.each([
   [{ de: '', tr: '', fr: '', id: '' }],
   [{ en: 'house (of stone), home, room (old use)' }],
   [{ arabic: 'كَبِيرٌ', pos: 'adjective', plural: 'كِبَارٌ' }],
+  [{ en: 'you (m./f.; dual)' }],
   [{ arabic: 'لَيْسَ', pos: 'verb' }],
 ])('accepts %j', (cells) => {
   expect(faultsOfRows(cells)).toEqual([]);

@@ -1,6 +1,6 @@
 // Rules for the lists of books and lessons, and for the files that belong to them.
 
-import { checkFilled } from './cell-rules';
+import { checkTitles } from './cell-rules';
 import { checkRows, type Fault, faultAt, findRepeats } from './fault';
 import { lessonFile, type Tables } from './tables';
 
@@ -11,7 +11,7 @@ function checkNumber(column: string, value: string): string | false {
 
 function checkBooks({ books }: Tables): Fault[] {
   return [
-    ...checkRows(books.rows, ({ book, en }) => [checkNumber('book', book), checkFilled('en', en)]),
+    ...checkRows(books.rows, (cells) => [checkNumber('book', cells.book), ...checkTitles(cells)]),
     ...findRepeats(
       books.rows,
       ({ cells }) => String(Number(cells.book) || ''),
@@ -22,10 +22,10 @@ function checkBooks({ books }: Tables): Fault[] {
 
 function checkLessons({ dir, lessons }: Tables): Fault[] {
   return [
-    ...checkRows(lessons.rows, ({ book, lesson, en }) => [
-      checkNumber('book', book),
-      checkNumber('lesson', lesson),
-      checkFilled('en', en),
+    ...checkRows(lessons.rows, (cells) => [
+      checkNumber('book', cells.book),
+      checkNumber('lesson', cells.lesson),
+      ...checkTitles(cells),
     ]),
     ...findRepeats(
       lessons.rows,
