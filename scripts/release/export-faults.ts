@@ -19,7 +19,7 @@ const fileName = ({ name, type }: BundledAsset): string => `${name}.${type}`;
 const path = (asset: BundledAsset): string => `${asset.folder}/${fileName(asset)}`;
 
 /** Android names a resource without its extension, capitals or punctuation, and keeps one file of each name. */
-function androidName({ folder, name }: BundledAsset): string {
+export function androidName({ folder, name }: BundledAsset): string {
   return `${folder}/${name}`
     .toLowerCase()
     .replaceAll('/', '_')

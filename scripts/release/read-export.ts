@@ -5,24 +5,32 @@ import { join } from 'node:path';
 
 import type { BundledAsset, Platform } from './export-faults';
 
-type Metadata = {
-  fileMetadata: Partial<Record<Platform, { bundle: string; assets: { path: string }[] }>>;
-};
+type Files = { bundle: string; assets: { path: string }[] };
+type Metadata = { fileMetadata: Partial<Record<Platform, Files>> };
 
 // An export stores files under their hashes. Only the bundle has the names that a native build gives them.
 const REGISTRATION =
   /httpServerLocation:"([^"]+)"[^{}]*?name:"([^"]+)",type:"([^"]+)",fileHashes:(\[[^\]]+\])/g;
 
-export function readExport(directory: string, platform: Platform): BundledAsset[] {
-  const read = (file: string): string => readFileSync(join(directory, file), 'utf8');
-  const files = (JSON.parse(read('metadata.json')) as Metadata).fileMetadata[platform];
+function listFiles(directory: string, platform: Platform): Files {
+  const metadata = JSON.parse(readFileSync(join(directory, 'metadata.json'), 'utf8')) as Metadata;
+  const files = metadata.fileMetadata[platform];
   if (!files) {
     throw new Error(`${directory} holds no export for ${platform}.`);
   }
+  return files;
+}
+
+export function bundlePath(directory: string, platform: Platform): string {
+  return join(directory, listFiles(directory, platform).bundle);
+}
+
+export function readExport(directory: string, platform: Platform): BundledAsset[] {
+  const files = listFiles(directory, platform);
   const present = new Set(
     files.assets.map(({ path }) => path).filter((path) => existsSync(join(directory, path))),
   );
-  return [...read(files.bundle).matchAll(REGISTRATION)].map(
+  return [...readFileSync(join(directory, files.bundle), 'utf8').matchAll(REGISTRATION)].map(
     ([, folder = '', name = '', type = '', hashes = '']) => ({
       folder,
       name,
