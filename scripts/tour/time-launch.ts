@@ -1,0 +1,18 @@
+// Times a phone bundle in a new Node that, like Hermes, only interprets and has all code compiled ahead.
+
+import { execFileSync } from 'node:child_process';
+import { join } from 'node:path';
+
+import type { Platform } from '../release/export-faults';
+
+/** The work of JavaScript alone: no drawing, no disk and no waiting for timers. */
+export type LaunchTimes = { homeMs: number; lessonMs: number; modulesBeforeHome: number };
+
+const LIKE_HERMES = ['--jitless', '--no-expose-wasm', '--no-lazy', '--no-flush-bytecode'];
+
+/** Without a saved file, the learner has only picked a language. */
+export function timeLaunch(directory: string, platform: Platform, savedFile?: string): LaunchTimes {
+  const command = [join(__dirname, 'print-times.ts'), directory, platform, ...(savedFile ? [savedFile] : [])];
+  const json = execFileSync(process.execPath, [...LIKE_HERMES, '--require', 'tsx/cjs', ...command]);
+  return JSON.parse(json.toString()) as LaunchTimes;
+}
