@@ -36,6 +36,11 @@ describe('a table saved another way gives the same course', () => {
     expect(courseOf({ [LESSON]: saved })).toEqual(courseOf({ [LESSON]: plain }));
   });
 
+  test('an invisible joiner is dropped from a word, and kept in an emoji', () => {
+    const [word] = courseOf({ [LESSON]: lessonTable({ en: 'tea\u200Dcher 👩\u200D🏫' }) }).words;
+    expect(word.translations.en).toBe('teacher 👩\u200D🏫');
+  });
+
   test('quotation marks inside a cell are kept, whether escaped or typed', () => {
     for (const en of ['the word "house"', '"the word ""house"""']) {
       expect(courseOf({ [LESSON]: lessonTable({ en }) }).words[0].translations.en).toBe('the word "house"');

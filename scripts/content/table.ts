@@ -25,10 +25,10 @@ export type Table<Column extends string> = {
 
 type Line = { line: number; lastLine: number; cells: string[] };
 
-/** NFC also puts a vowel and its shadda in one order. \p{Cf} holds the invisible direction marks. */
+/** NFC also puts a vowel and its shadda in one order. \p{Cf} holds direction marks, and an emoji's joiner. */
 function clean(cell: string): string {
   return cell
-    .replace(/\p{Cf}/gu, '')
+    .replace(/(?!\u200D\p{Extended_Pictographic})\p{Cf}/gu, '')
     .replace(/\p{Zs}+/gu, ' ')
     .trim()
     .normalize('NFC');
