@@ -28,6 +28,7 @@ runCommand(async () => {
   const learner = new Learner(loadBundle(directory, platform), disk);
   const launchedAt = performance.now();
   await learner.launch();
+  const idleMs = performance.now() - launchedAt;
   await learner.press('book-card');
   const pressedAt = performance.now();
   await learner.press('lesson-row');
@@ -35,6 +36,7 @@ runCommand(async () => {
   const home = learner.firstCommitWith('book-card');
   const times: LaunchTimes = {
     homeMs: home.realTime - launchedAt,
+    idleMs,
     lessonMs: learner.firstCommitWith('word-row').realTime - pressedAt,
     modulesBeforeHome: home.moduleCount,
   };

@@ -6,7 +6,14 @@ import { join } from 'node:path';
 import type { Platform } from '../release/export-faults';
 
 /** The work of JavaScript alone: no drawing, no disk and no waiting for timers. */
-export type LaunchTimes = { homeMs: number; lessonMs: number; modulesBeforeHome: number };
+export type LaunchTimes = {
+  homeMs: number;
+  /** From the launch until what loads behind Home has loaded too. */
+  idleMs: number;
+  /** From a tap on a lesson until its first rows. */
+  lessonMs: number;
+  modulesBeforeHome: number;
+};
 
 const LIKE_HERMES = ['--jitless', '--no-expose-wasm', '--no-lazy', '--no-flush-bytecode'];
 
