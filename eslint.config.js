@@ -6,6 +6,7 @@ const ROLES_FROM_THE_TOP = [
   'app',
   'components',
   'hooks',
+  'navigation',
   'context',
   'storage',
   'audio',
@@ -15,32 +16,18 @@ const ROLES_FROM_THE_TOP = [
   'models',
 ];
 
+// The rule resolves each import to its file, so it sees relative ones too.
 const importsRunDownwards = ROLES_FROM_THE_TOP.slice(1).map((role, index) => ({
-  files: [`src/${role}/**`],
-  ignores: ['**/*.test.*'],
-  rules: {
-    'no-restricted-imports': [
-      'error',
-      {
-        paths: [
-          {
-            name: 'lodash',
-            message: "Import one function, as 'lodash/shuffle': Metro bundles the whole index.",
-          },
-        ],
-        patterns: [
-          {
-            group: ROLES_FROM_THE_TOP.slice(0, index + 1).map((above) => `@/${above}/*`),
-            message: 'Imports run downwards only.',
-          },
-          ...(role === 'models'
-            ? [{ regex: '^@?(react|expo)', message: 'Rules are free of React and Expo.' }]
-            : []),
-        ],
-      },
-    ],
-  },
+  target: `src/${role}`,
+  from: ROLES_FROM_THE_TOP.slice(0, index + 1).map((above) => `src/${above}`),
+  message: 'Imports run downwards only.',
 }));
+
+const WHOLE_LODASH = {
+  name: 'lodash',
+  message: "Import one function, as 'lodash/shuffle': Metro bundles the whole index.",
+};
+const REACT_AND_EXPO = { regex: '^@?(react|expo)', message: 'Rules are free of React and Expo.' };
 
 const bannedClass = (pattern, message) =>
   ['Literal[value', 'TemplateElement[value.raw'].map((node) => ({
@@ -54,11 +41,20 @@ module.exports = defineConfig([
   { rules: { curly: ['error', 'all'] } },
   { files: ['**/*.ts', '**/*.tsx'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
   { files: ['*.js'], languageOptions: { globals: globals.node } },
-  ...importsRunDownwards,
   {
     files: ['src/**'],
     ignores: ['**/*.test.*'],
     rules: {
+      'import/no-restricted-paths': ['error', { basePath: __dirname, zones: importsRunDownwards }],
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling']],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+          'newlines-between': 'always',
+        },
+      ],
+      'no-restricted-imports': ['error', { paths: [WHOLE_LODASH] }],
       'no-restricted-syntax': [
         'error',
         ...bannedClass(
@@ -75,5 +71,9 @@ module.exports = defineConfig([
         },
       ],
     },
+  },
+  {
+    files: ['src/models/**'],
+    rules: { 'no-restricted-imports': ['error', { paths: [WHOLE_LODASH], patterns: [REACT_AND_EXPO] }] },
   },
 ]);

@@ -9,10 +9,11 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Toast } from '@/components/Toast';
 import type { Services } from '@/context/services';
 import { ServicesContext } from '@/context/services-context';
-import { useLifecycle } from '@/hooks/use-lifecycle';
+
 
 import { Presentation } from './Presentation';
 import { RootStack } from './RootStack';
+import { useLifecycle } from './use-lifecycle';
 
 export function App({ services }: { services: Services }): ReactElement {
   useLifecycle(services);

@@ -13,12 +13,13 @@ import {
   TextScaleContext,
 } from '@/context/presentation-context';
 import { useSettings } from '@/hooks/use-records';
-import { useSystemReducesMotion } from '@/hooks/use-system-reduces-motion';
 import { declareLanguage } from '@/i18n/declare-language';
 import { langOfDevice } from '@/models/language';
 import { applyTheme } from '@/styles/apply-theme';
 import { PALETTES } from '@/styles/colors';
 import { useSystemTextScale } from '@/styles/text-scale';
+
+import { useSystemReducesMotion } from './use-system-reduces-motion';
 
 export function Presentation({ children }: PropsWithChildren): ReactElement {
   const [{ lang: chosenLang, theme, onboarded }] = useSettings();

@@ -5,9 +5,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { useIsMotionReduced } from '@/context/presentation-context';
-import type { Routes } from '@/hooks/routes';
-import { useNavigationTheme } from '@/hooks/use-navigation-theme';
 import { useRecords } from '@/hooks/use-records';
+import type { Routes } from '@/navigation/routes';
 
 import { guarded, guardedWithWords } from './screen-guards';
 import { AboutAppScreen } from './screens/AboutAppScreen';
@@ -23,6 +22,7 @@ import { WordDetailScreen } from './screens/WordDetailScreen';
 import { WordListScreen } from './screens/WordListScreen';
 import { SilenceOnLeaving } from './SilenceOnLeaving';
 import { Tabs } from './Tabs';
+import { useNavigationTheme } from './use-navigation-theme';
 
 const Stack = createNativeStackNavigator<Routes>();
 

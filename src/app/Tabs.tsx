@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/ui/Icon';
 import type { IconName } from '@/components/ui/icon-names';
 import { useMenus, usePalette } from '@/context/presentation-context';
-import type { TabRoutes } from '@/hooks/routes';
+import type { TabRoutes } from '@/navigation/routes';
 
 import { HomeScreen } from './screens/HomeScreen';
 import { SettingsScreen } from './screens/SettingsScreen';

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useMenus } from '@/context/presentation-context';
-import { useStack } from '@/hooks/routes';
+import { useStack } from '@/navigation/routes';
 
 import { Header, type HeaderProps } from './ui/Header';
 import { IconButton } from './ui/IconButton';

@@ -15,9 +15,9 @@ import {
   type SessionEvent,
 } from '@/models/quiz-session';
 import { withFinishedQuiz } from '@/models/records';
+import { useStack } from '@/navigation/routes';
 
-import { useStack } from './routes';
-import { useConfirm } from './use-confirm';
+import { useConfirm } from './confirm/use-confirm';
 import { useLexicon } from './use-lexicon';
 
 type QuizControls = { session: Session; send: (event: SessionEvent) => void; pause: () => void };

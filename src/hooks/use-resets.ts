@@ -4,8 +4,8 @@ import { useMenus } from '@/context/presentation-context';
 import { useServices } from '@/context/services-context';
 import { withoutProgress, withoutTags } from '@/models/word-state';
 
+import { useConfirm } from './confirm/use-confirm';
 import { useChangeWords } from './use-change-words';
-import { useConfirm } from './use-confirm';
 
 export function useResets(): { askToResetProgress: () => void; askToClearTags: () => void } {
   const { store, notify } = useServices();

@@ -3,8 +3,7 @@
 import { useServices } from '@/context/services-context';
 import type { QuizSource } from '@/models/quiz';
 import { listedWordIds } from '@/models/word-lists';
-
-import { useStack } from './routes';
+import { useStack } from '@/navigation/routes';
 
 export function useStartQuiz(): (source: QuizSource, lessonIds?: number[]) => void {
   const { store, catalog } = useServices();

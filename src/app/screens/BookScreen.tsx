@@ -8,8 +8,8 @@ import { Screen } from '@/components/Screen';
 import { Translated } from '@/components/Translated';
 import { Page } from '@/components/ui/Page';
 import { useServices } from '@/context/services-context';
-import type { ScreenProps } from '@/hooks/routes';
 import { useFirstScreenful } from '@/hooks/use-first-screenful';
+import type { ScreenProps } from '@/navigation/routes';
 
 const LESSONS_IN_VIEW = 9;
 

@@ -11,12 +11,12 @@ import { Pills } from '@/components/ui/Pills';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { FormRow } from '@/components/words/FormRow';
 import { useMenus } from '@/context/presentation-context';
-import type { ScreenProps } from '@/hooks/routes';
 import { useFirstScreenful } from '@/hooks/use-first-screenful';
 import { useLexicon } from '@/hooks/use-lexicon';
 import { TENSES, type Tense } from '@/models/content';
 import { PRONOUNS } from '@/models/pronouns';
 import { splitAtRoot } from '@/models/root-letters';
+import type { ScreenProps } from '@/navigation/routes';
 
 const FORMS_IN_VIEW = 6;
 

@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Page } from '@/components/ui/Page';
 import { useMenus } from '@/context/presentation-context';
-import { useStack } from '@/hooks/routes';
+import { useStack } from '@/navigation/routes';
 
 export function CrashScreen(): ReactElement {
   const { crash } = useMenus();

@@ -2,6 +2,8 @@
 
 import { useState, type ReactElement } from 'react';
 
+import { DeckSummary } from '@/components/flashcards/DeckSummary';
+import { Flashcard } from '@/components/flashcards/Flashcard';
 import { Screen } from '@/components/Screen';
 import { Button } from '@/components/ui/Button';
 import { Columns } from '@/components/ui/Columns';
@@ -10,15 +12,13 @@ import { Hint } from '@/components/ui/Hint';
 import { Page } from '@/components/ui/Page';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { TapGuard } from '@/components/ui/TapGuard';
-import { DeckSummary } from '@/components/words/DeckSummary';
-import { Flashcard } from '@/components/words/Flashcard';
 import { useMenus } from '@/context/presentation-context';
-import type { ScreenProps } from '@/hooks/routes';
 import { useDeck } from '@/hooks/use-deck';
 import { useLexicon } from '@/hooks/use-lexicon';
 import { useSettings } from '@/hooks/use-records';
 import { useAutoplay } from '@/hooks/use-speaker';
 import { percent } from '@/models/progress';
+import type { ScreenProps } from '@/navigation/routes';
 
 export function FlashcardsScreen({ route, navigation }: ScreenProps<'Flashcards'>): ReactElement {
   const { cards } = useMenus();

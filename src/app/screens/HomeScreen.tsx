@@ -12,7 +12,7 @@ import { Columns } from '@/components/ui/Columns';
 import { Page } from '@/components/ui/Page';
 import { useMenus } from '@/context/presentation-context';
 import { useServices } from '@/context/services-context';
-import { useStack } from '@/hooks/routes';
+import { useStack } from '@/navigation/routes';
 
 export function HomeScreen(): ReactElement {
   const { catalog } = useServices();

@@ -10,13 +10,13 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Page } from '@/components/ui/Page';
 import { PracticeButtons } from '@/components/words/PracticeButtons';
 import { StudyTools } from '@/components/words/StudyTools';
+import { useSelfTest } from '@/components/words/use-self-test';
 import { WordList } from '@/components/words/WordList';
 import { useMenus } from '@/context/presentation-context';
 import { useServices } from '@/context/services-context';
-import type { ScreenProps } from '@/hooks/routes';
 import { useLessonName } from '@/hooks/use-lesson-name';
-import { useSelfTest } from '@/hooks/use-self-test';
 import { useStartQuiz } from '@/hooks/use-start-quiz';
+import type { ScreenProps } from '@/navigation/routes';
 
 export function LessonScreen({ route, navigation }: ScreenProps<'Lesson'>): ReactElement {
   const { id, titles, wordIds } = useServices().catalog.lesson(route.params.lessonId);

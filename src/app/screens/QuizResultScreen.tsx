@@ -15,9 +15,9 @@ import { StatTile } from '@/components/ui/StatTile';
 import { TapGuard } from '@/components/ui/TapGuard';
 import { WordList } from '@/components/words/WordList';
 import { useMenus } from '@/context/presentation-context';
-import type { ScreenProps } from '@/hooks/routes';
 import { percent } from '@/models/progress';
 import { planToRepeatMissed } from '@/models/quiz';
+import type { ScreenProps } from '@/navigation/routes';
 
 export function QuizResultScreen({ route, navigation }: ScreenProps<'QuizResult'>): ReactElement {
   const { record, askedWordIds } = route.params;

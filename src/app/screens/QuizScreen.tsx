@@ -10,10 +10,10 @@ import { Footer } from '@/components/ui/Footer';
 import { IconButton } from '@/components/ui/IconButton';
 import { TapGuard } from '@/components/ui/TapGuard';
 import { useMenus } from '@/context/presentation-context';
-import type { ScreenProps } from '@/hooks/routes';
 import { useQuizSession } from '@/hooks/use-quiz-session';
 import { useAutoplay } from '@/hooks/use-speaker';
 import { currentQuestion, isRetry, placeInRound } from '@/models/quiz-session';
+import type { ScreenProps } from '@/navigation/routes';
 
 export function QuizScreen({ route, navigation }: ScreenProps<'Quiz'>): ReactElement {
   const { direction } = route.params;

@@ -10,10 +10,10 @@ import { Pills } from '@/components/ui/Pills';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { useMenus } from '@/context/presentation-context';
-import { useStack } from '@/hooks/routes';
 import { useSettings } from '@/hooks/use-records';
 import { useResets } from '@/hooks/use-resets';
 import { THEMES } from '@/models/settings';
+import { useStack } from '@/navigation/routes';
 
 export function SettingsScreen(): ReactElement {
   const { settings: names, cards } = useMenus();

@@ -9,9 +9,9 @@ import { Footer } from '@/components/ui/Footer';
 import { Page } from '@/components/ui/Page';
 import { WordFacts } from '@/components/words/WordFacts';
 import { useMenus } from '@/context/presentation-context';
-import type { ScreenProps } from '@/hooks/routes';
 import { useLexicon } from '@/hooks/use-lexicon';
 import { useAutoplay } from '@/hooks/use-speaker';
+import type { ScreenProps } from '@/navigation/routes';
 
 export function WordDetailScreen({ route }: ScreenProps<'WordDetail'>): ReactElement {
   const { wordIds, startId } = route.params;

@@ -7,12 +7,12 @@ import { Screen } from '@/components/Screen';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListToolbar } from '@/components/words/ListToolbar';
 import { StudyTools } from '@/components/words/StudyTools';
+import { useSelfTest } from '@/components/words/use-self-test';
 import { WordList } from '@/components/words/WordList';
 import { useMenus } from '@/context/presentation-context';
-import type { ScreenProps } from '@/hooks/routes';
 import { useListedWords } from '@/hooks/use-listed-words';
-import { useSelfTest } from '@/hooks/use-self-test';
 import type { ListOrder } from '@/models/word-lists';
+import type { ScreenProps } from '@/navigation/routes';
 
 export function WordListScreen({ route, navigation }: ScreenProps<'WordList'>): ReactElement {
   const { kind } = route.params;

@@ -10,8 +10,8 @@ import { rootPieces } from '@/models/root-letters';
 
 import { ArabicText } from '../ArabicText';
 import { Translated } from '../Translated';
-import { Label } from '../ui/Label';
 import { ColoredPieces } from './ColoredPieces';
+import { Label } from '../ui/Label';
 
 function withArabicRuns(sentence: string): ReactNode {
   return scriptRuns(sentence).map(({ text, isArabic }, index) =>

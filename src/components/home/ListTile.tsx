@@ -3,9 +3,9 @@
 import type { ReactElement } from 'react';
 
 import { useMenus } from '@/context/presentation-context';
-import { useStack } from '@/hooks/routes';
 import { useListSize } from '@/hooks/use-records';
 import type { ListKind } from '@/models/word-lists';
+import { useStack } from '@/navigation/routes';
 
 import { LIST_ICONS } from '../list-icons';
 import { Tile } from './Tile';

@@ -4,10 +4,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useMenus } from '@/context/presentation-context';
-import { useStack } from '@/hooks/routes';
 import { useListSize, useSettings } from '@/hooks/use-records';
 import { useStartQuiz } from '@/hooks/use-start-quiz';
 import { canQuiz, questionCount } from '@/models/quiz';
+import { useStack } from '@/navigation/routes';
 
 import { LIST_ICONS } from '../list-icons';
 import { Button } from '../ui/Button';

@@ -7,13 +7,13 @@ import { useIsClipBroken } from '@/hooks/use-speaker';
 import type { Word } from '@/models/content';
 import type { Direction } from '@/models/quiz';
 
+import { Icon } from '../ui/Icon';
 import { ListenButtons } from '../words/ListenButtons';
 import { SpeakerButton } from '../words/SpeakerButton';
 import { TagToggle } from '../words/TagToggle';
 import { Transliteration } from '../words/Transliteration';
 import { WordHero } from '../words/WordHero';
 import { WordMeaning } from '../words/WordMeaning';
-import { Icon } from '../ui/Icon';
 
 type PromptProps = { word: Word; direction: Direction; isAnswered: boolean };
 

@@ -2,16 +2,16 @@
 
 import type { ReactElement } from 'react';
 
-import { useScrollIntoView } from '@/hooks/use-scroll-into-view';
 import type { Word } from '@/models/content';
 import { percent } from '@/models/progress';
 import type { Direction } from '@/models/quiz';
 import { currentQuestion, placeInRound, verdictOn, type Session } from '@/models/quiz-session';
 
-import { Page } from '../ui/Page';
-import { ProgressBar } from '../ui/ProgressBar';
 import { Choice } from './Choice';
 import { Prompt } from './Prompt';
+import { useScrollIntoView } from './use-scroll-into-view';
+import { Page } from '../ui/Page';
+import { ProgressBar } from '../ui/ProgressBar';
 
 type QuestionPageProps = {
   session: Session;

@@ -5,8 +5,8 @@ import { View } from 'react-native';
 
 import { useMenus } from '@/context/presentation-context';
 import { useAnnouncement } from '@/hooks/use-announcement';
-import { useUnmarkKnown } from '@/hooks/use-unmark-known';
 
+import { useUnmarkKnown } from './use-unmark-known';
 import { Button } from '../ui/Button';
 import { Label } from '../ui/Label';
 

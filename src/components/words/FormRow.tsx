@@ -6,9 +6,9 @@ import { View } from 'react-native';
 import type { Spoken } from '@/models/content';
 
 import { ArabicText } from '../ArabicText';
-import { Label } from '../ui/Label';
 import { SpeakerButton } from './SpeakerButton';
 import { Transliteration } from './Transliteration';
+import { Label } from '../ui/Label';
 
 type FormRowProps = {
   name: string;

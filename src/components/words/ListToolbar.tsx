@@ -8,9 +8,9 @@ import { useListSize } from '@/hooks/use-records';
 import { useStartQuiz } from '@/hooks/use-start-quiz';
 import { LIST_ORDERS, type ListKind, type ListOrder } from '@/models/word-lists';
 
+import { PracticeButtons } from './PracticeButtons';
 import { Label } from '../ui/Label';
 import { Pills } from '../ui/Pills';
-import { PracticeButtons } from './PracticeButtons';
 
 type ListToolbarProps = {
   kind: ListKind;

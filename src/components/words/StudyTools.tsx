@@ -6,9 +6,9 @@ import { View } from 'react-native';
 import { useMenus } from '@/context/presentation-context';
 import { useServices } from '@/context/services-context';
 import { useLexicon } from '@/hooks/use-lexicon';
-import type { SelfTest } from '@/hooks/use-self-test';
 import { useSpeakerState } from '@/hooks/use-speaker';
 
+import type { SelfTest } from './use-self-test';
 import { Button } from '../ui/Button';
 
 export function StudyTools({

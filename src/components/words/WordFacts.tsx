@@ -4,22 +4,22 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useMenus } from '@/context/presentation-context';
-import { useStack } from '@/hooks/routes';
 import { useLessonName } from '@/hooks/use-lesson-name';
 import { useLexicon } from '@/hooks/use-lexicon';
 import type { Word } from '@/models/content';
+import { useStack } from '@/navigation/routes';
 
-import { Columns } from '../ui/Columns';
-import { GroupRow } from '../ui/GroupRow';
-import { Label } from '../ui/Label';
-import { RowGroup } from '../ui/RowGroup';
-import { Section } from '../ui/Section';
 import { FormRow } from './FormRow';
 import { ListenButtons } from './ListenButtons';
 import { TagToggle } from './TagToggle';
 import { Transliteration } from './Transliteration';
 import { WordHero } from './WordHero';
 import { WordMeaning } from './WordMeaning';
+import { Columns } from '../ui/Columns';
+import { GroupRow } from '../ui/GroupRow';
+import { Label } from '../ui/Label';
+import { RowGroup } from '../ui/RowGroup';
+import { Section } from '../ui/Section';
 
 export function WordFacts({ word }: { word: Word }): ReactElement {
   const menus = useMenus();

@@ -4,15 +4,15 @@ import { LegendList } from '@legendapp/list/react-native';
 import type { ReactElement } from 'react';
 
 import { useTextScale } from '@/context/presentation-context';
-import { useStack } from '@/hooks/routes';
 import { useFirstScreenful } from '@/hooks/use-first-screenful';
-import { useFollowRecital } from '@/hooks/use-follow-recital';
 import { useLexicon } from '@/hooks/use-lexicon';
-import type { SelfTest } from '@/hooks/use-self-test';
+import { useStack } from '@/navigation/routes';
 
-import { PAGE_SPACING } from '../ui/Page';
 import { RemovableWordRow } from './RemovableWordRow';
+import { useFollowRecital } from './use-follow-recital';
+import type { SelfTest } from './use-self-test';
 import { WordRow } from './WordRow';
+import { PAGE_SPACING } from '../ui/Page';
 
 // These only decide how many rows are drawn before any has been measured.
 const USUAL_HEADER_PX = 160;

@@ -10,13 +10,13 @@ import { useSpeakerState } from '@/hooks/use-speaker';
 import type { Word } from '@/models/content';
 
 import { ArabicText } from '../ArabicText';
-import { Icon } from '../ui/Icon';
-import { Label } from '../ui/Label';
-import { Tappable } from '../ui/Tappable';
 import { SpeakerButton } from './SpeakerButton';
 import { TagToggle } from './TagToggle';
 import { Transliteration } from './Transliteration';
 import { WordMeaning } from './WordMeaning';
+import { Icon } from '../ui/Icon';
+import { Label } from '../ui/Label';
+import { Tappable } from '../ui/Tappable';
 
 export type WordRowProps = {
   word: Word;

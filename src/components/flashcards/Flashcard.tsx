@@ -11,10 +11,10 @@ import type { Word } from '@/models/content';
 import { Icon } from '../ui/Icon';
 import { Swipeable } from '../ui/Swipeable';
 import { Tappable } from '../ui/Tappable';
-import { TagToggle } from './TagToggle';
-import { Transliteration } from './Transliteration';
-import { WordHero } from './WordHero';
-import { WordMeaning } from './WordMeaning';
+import { TagToggle } from '../words/TagToggle';
+import { Transliteration } from '../words/Transliteration';
+import { WordHero } from '../words/WordHero';
+import { WordMeaning } from '../words/WordMeaning';
 
 type FlashcardProps = { word: Word; isFlipped: boolean; onSwipe: (knewIt: boolean) => void };
 

@@ -3,10 +3,9 @@
 import { useState } from 'react';
 
 import { useServices } from '@/context/services-context';
+import { useChangeWords } from '@/hooks/use-change-words';
+import { useRecords } from '@/hooks/use-records';
 import { knownAndMarked, tagged, untagged, type WordStates } from '@/models/word-state';
-
-import { useChangeWords } from './use-change-words';
-import { useRecords } from './use-records';
 
 type UnmarkKnown = { knownCount: number; unmarkedCount: number; unmark: () => void; undo: () => void };
 
