@@ -10,9 +10,9 @@ import { Toast } from '@/components/Toast';
 import type { Services } from '@/context/services';
 import { ServicesContext } from '@/context/services-context';
 
-
 import { Presentation } from './Presentation';
 import { RootStack } from './RootStack';
+import { TapFilter } from './TapFilter';
 import { useLifecycle } from './use-lifecycle';
 
 export function App({ services }: { services: Services }): ReactElement {
@@ -22,12 +22,15 @@ export function App({ services }: { services: Services }): ReactElement {
       <GestureHandlerRootView>
         <SafeAreaProvider>
           <Presentation>
-            <ActionSheetProvider useNativeDriver={Platform.OS !== 'web'}>
-              <View className="flex-1 bg-page">
-                <RootStack />
-                <Toast />
-              </View>
-            </ActionSheetProvider>
+            <TapFilter>
+              {/* The sheet of iOS itself would be out of the filter's reach. */}
+              <ActionSheetProvider useCustomActionSheet useNativeDriver={Platform.OS !== 'web'}>
+                <View className="flex-1 bg-page">
+                  <RootStack />
+                  <Toast />
+                </View>
+              </ActionSheetProvider>
+            </TapFilter>
           </Presentation>
         </SafeAreaProvider>
       </GestureHandlerRootView>

@@ -20,7 +20,7 @@ import { QuizResultScreen } from './screens/QuizResultScreen';
 import { QuizScreen } from './screens/QuizScreen';
 import { WordDetailScreen } from './screens/WordDetailScreen';
 import { WordListScreen } from './screens/WordListScreen';
-import { SilenceOnLeaving } from './SilenceOnLeaving';
+import { ScreenChange } from './ScreenChange';
 import { Tabs } from './Tabs';
 import { useNavigationTheme } from './use-navigation-theme';
 
@@ -37,7 +37,7 @@ export function RootStack(): ReactElement {
         screenOptions={{ headerShown: false, animation }}
         screenLayout={guarded}
         layout={({ state, children }) => (
-          <SilenceOnLeaving routeKey={state.routes[state.index]?.key}>{children}</SilenceOnLeaving>
+          <ScreenChange routeKey={state.routes[state.index]?.key}>{children}</ScreenChange>
         )}
       >
         {onboarded ? (

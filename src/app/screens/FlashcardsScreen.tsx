@@ -11,7 +11,6 @@ import { Footer } from '@/components/ui/Footer';
 import { Hint } from '@/components/ui/Hint';
 import { Page } from '@/components/ui/Page';
 import { ProgressBar } from '@/components/ui/ProgressBar';
-import { TapGuard } from '@/components/ui/TapGuard';
 import { useMenus } from '@/context/presentation-context';
 import { useDeck } from '@/hooks/use-deck';
 import { useLexicon } from '@/hooks/use-lexicon';
@@ -33,34 +32,42 @@ export function FlashcardsScreen({ route, navigation }: ScreenProps<'Flashcards'
   if (!word) {
     return (
       <Screen title={cards.title}>
-        <TapGuard cue={deck.turn}>
-          <DeckSummary deck={deck} onDone={() => navigation.goBack()} />
-        </TapGuard>
+        <DeckSummary deck={deck} onDone={() => navigation.goBack()} />
       </Screen>
     );
   }
 
   return (
     <Screen title={cards.left(deck.queue.length)}>
-      <TapGuard cue={deck.turn}>
-        <Page>
-          <ProgressBar percent={percent(deck.size - deck.queue.length, deck.size)} />
-          <Flashcard key={deck.turn} word={word} isFlipped={isFlipped} onSwipe={swipe} />
-          <Hint>{cards.hint}</Hint>
-        </Page>
-        <Footer>
+      <Page>
+        <ProgressBar percent={percent(deck.size - deck.queue.length, deck.size)} />
+        <Flashcard key={deck.turn} word={word} isFlipped={isFlipped} onSwipe={swipe} />
+        <Hint>{cards.hint}</Hint>
+      </Page>
+      <Footer>
+        <Button
+          look="filled"
+          icon="flip"
+          label={cards.flip}
+          onPress={() => setFlippedTurn(isFlipped ? null : deck.turn)}
+        />
+        <Columns>
           <Button
-            look="filled"
-            icon="flip"
-            label={cards.flip}
-            onPress={() => setFlippedTurn(isFlipped ? null : deck.turn)}
+            icon="again"
+            iconColor="bad"
+            label={cards.again}
+            meaning={deck.turn}
+            onPress={() => swipe(false)}
           />
-          <Columns>
-            <Button icon="again" iconColor="bad" label={cards.again} onPress={() => swipe(false)} />
-            <Button icon="tick" iconColor="good" label={cards.knewIt} onPress={() => swipe(true)} />
-          </Columns>
-        </Footer>
-      </TapGuard>
+          <Button
+            icon="tick"
+            iconColor="good"
+            label={cards.knewIt}
+            meaning={deck.turn}
+            onPress={() => swipe(true)}
+          />
+        </Columns>
+      </Footer>
     </Screen>
   );
 }

@@ -12,7 +12,6 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Footer } from '@/components/ui/Footer';
 import { Section } from '@/components/ui/Section';
 import { StatTile } from '@/components/ui/StatTile';
-import { TapGuard } from '@/components/ui/TapGuard';
 import { WordList } from '@/components/words/WordList';
 import { useMenus } from '@/context/presentation-context';
 import { percent } from '@/models/progress';
@@ -45,25 +44,19 @@ export function QuizResultScreen({ route, navigation }: ScreenProps<'QuizResult'
 
   return (
     <Screen title={result.title} leading={null}>
-      <TapGuard>
-        <WordList showsLesson wordIds={missedWordIds} header={header} />
-        <Footer>
-          <Columns>
+      <WordList showsLesson wordIds={missedWordIds} header={header} />
+      <Footer>
+        <Columns>
+          <Button look={hasMisses ? 'outlined' : 'filled'} label={done} onPress={() => navigation.goBack()} />
+          {hasMisses ? (
             <Button
-              look={hasMisses ? 'outlined' : 'filled'}
-              label={done}
-              onPress={() => navigation.goBack()}
+              look="filled"
+              label={result.repeatMissed}
+              onPress={() => navigation.replace('Quiz', planToRepeatMissed(record))}
             />
-            {hasMisses ? (
-              <Button
-                look="filled"
-                label={result.repeatMissed}
-                onPress={() => navigation.replace('Quiz', planToRepeatMissed(record))}
-              />
-            ) : null}
-          </Columns>
-        </Footer>
-      </TapGuard>
+          ) : null}
+        </Columns>
+      </Footer>
     </Screen>
   );
 }

@@ -8,7 +8,6 @@ import { Screen } from '@/components/Screen';
 import { Button } from '@/components/ui/Button';
 import { Footer } from '@/components/ui/Footer';
 import { IconButton } from '@/components/ui/IconButton';
-import { TapGuard } from '@/components/ui/TapGuard';
 import { useMenus } from '@/context/presentation-context';
 import { useQuizSession } from '@/hooks/use-quiz-session';
 import { useAutoplay } from '@/hooks/use-speaker';
@@ -32,25 +31,23 @@ export function QuizScreen({ route, navigation }: ScreenProps<'Quiz'>): ReactEle
       leading={<IconButton icon="close" label={menus.quiz.exit} onPress={() => navigation.goBack()} />}
       trailing={<IconButton icon="pause" label={menus.quiz.pause} onPress={pause} />}
     >
-      <TapGuard>
-        <QuestionPage
-          key={step}
-          session={session}
-          direction={direction}
-          isAnswered={isAnswered}
-          onPick={(choice) => send({ type: 'pick', step, choice })}
+      <QuestionPage
+        key={step}
+        session={session}
+        direction={direction}
+        isAnswered={isAnswered}
+        onPick={(choice) => send({ type: 'pick', step, choice })}
+      />
+      <VerdictAnnouncement answer={word} picked={picked} />
+      <Footer>
+        <Button
+          testID="quiz-next"
+          look="filled"
+          label={menus.next}
+          disabled={!isAnswered}
+          onPress={() => send({ type: 'next', step })}
         />
-        <VerdictAnnouncement answer={word} picked={picked} />
-        <Footer>
-          <Button
-            testID="quiz-next"
-            look="filled"
-            label={menus.next}
-            disabled={!isAnswered}
-            onPress={() => send({ type: 'next', step })}
-          />
-        </Footer>
-      </TapGuard>
+      </Footer>
     </Screen>
   );
 }

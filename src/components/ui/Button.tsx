@@ -34,7 +34,11 @@ export function Button({
 }: ButtonProps): ReactElement {
   const { box, tone } = LOOKS[tappable.disabled ? 'disabled' : look];
   return (
-    <Tappable className={`max-w-full grow flex-row items-center justify-center gap-1.5 ${box}`} {...tappable}>
+    <Tappable
+      meaning={label}
+      className={`max-w-full grow flex-row items-center justify-center gap-1.5 ${box}`}
+      {...tappable}
+    >
       {icon ? <Icon name={icon} color={iconColor ?? tone} size={20} /> : null}
       <Label tone={tone} className="shrink text-center font-semibold">
         {label}

@@ -12,6 +12,7 @@ export function IconButton({ icon, color = 'ink', label, ...tappable }: IconButt
   return (
     <Tappable
       aria-label={label}
+      meaning={label}
       className={`items-center justify-center ${tappable.disabled ? 'opacity-40' : ''}`}
       {...tappable}
     >
