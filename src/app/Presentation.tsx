@@ -1,6 +1,7 @@
 // Applies the chosen language and theme to everything below it.
 
 import { getLocales } from 'expo-localization';
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useLayoutEffect, type PropsWithChildren, type ReactElement } from 'react';
@@ -27,6 +28,7 @@ export function Presentation({ children }: PropsWithChildren): ReactElement {
   const textScale = useSystemTextScale();
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = theme === 'system' ? systemScheme : theme;
+  const barInk = scheme === 'dark' ? 'light' : 'dark';
   const lang = onboarded ? chosenLang : langOfDevice(getLocales()[0].languageCode);
 
   useLayoutEffect(() => applyTheme(theme), [theme]);
@@ -36,7 +38,8 @@ export function Presentation({ children }: PropsWithChildren): ReactElement {
   return (
     <LangContext value={lang}>
       <SchemeContext value={scheme}>
-        <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+        <StatusBar style={barInk} />
+        <NavigationBar style={barInk} />
         <ReducedMotionContext value={isMotionReduced}>
           <TextScaleContext value={textScale}>{children}</TextScaleContext>
         </ReducedMotionContext>
