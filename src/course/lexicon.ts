@@ -4,6 +4,8 @@ import memoize from 'lodash/memoize';
 
 import type { WordLookup } from '@/models/compose-quiz';
 import type { ConjugationForm, ConjugationVerb, Tense, Word } from '@/models/content';
+import type { Lang } from '@/models/language';
+import { createSearch, type WordSearch } from '@/models/search';
 
 import type { Catalog } from './catalog';
 import { finder } from './finder';
@@ -15,6 +17,7 @@ export type LexiconData = {
 };
 
 export type Lexicon = WordLookup & {
+  searchIn: (lang: Lang) => WordSearch;
   verbs: readonly ConjugationVerb[];
   verb: (verbId: string) => ConjugationVerb;
   formsOf: (verbId: string, tense: Tense) => ConjugationForm[];
@@ -27,6 +30,7 @@ export function createLexicon({ words, verbs, forms }: LexiconData, catalog: Cat
     words,
     word,
     wordsInBookOf: ({ lessonId }) => wordsOf(catalog.lesson(lessonId).bookId),
+    searchIn: memoize((lang: Lang) => createSearch(words, lang)),
     verbs,
     verb: finder(verbs, 'verb'),
     formsOf: (verbId, tense) => forms.filter((form) => form.verbId === verbId && form.tense === tense),

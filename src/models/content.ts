@@ -33,6 +33,19 @@ export type Word = Spoken & {
   present?: Spoken;
 };
 
+export type FormKind = 'plural' | 'present';
+export type OtherForm = Spoken & { kind: FormKind };
+
+/** A noun's plural or a verb's present. No word has both. */
+export function otherFormOf({ plural, present }: Word): OtherForm | undefined {
+  return plural ? { ...plural, kind: 'plural' } : present && { ...present, kind: 'present' };
+}
+
+export function spokenFormsOf(word: Word): Spoken[] {
+  const other = word.plural ?? word.present;
+  return other ? [word, other] : [word];
+}
+
 export const TENSES = ['past', 'present'] as const;
 export type Tense = (typeof TENSES)[number];
 

@@ -1,6 +1,6 @@
 // Reduces a word to the keys by which it can be mistaken for another: its senses and its sound.
 
-import type { Word } from './content';
+import type { Spoken, Word } from './content';
 import { LANGS, localize, type Lang } from './language';
 
 const LEADING_ARTICLE: Record<Lang, RegExp> = {
@@ -11,28 +11,41 @@ const LEADING_ARTICLE: Record<Lang, RegExp> = {
   id: /^(para|sang|seorang|sebuah) /,
 };
 
-function sensesIn(translation: string, lang: Lang): string[] {
-  const plain = translation
-    .replace(/\([^)]*\)|\[[^\]]*\]|[?!…]/g, ' ')
-    .toLowerCase()
-    // Lower-casing without a locale leaves the four Turkish i letters in three shapes.
-    .replace(/ı|i\u0307/g, 'i')
-    .replace(/’/g, "'");
-  return plain
-    .split(',')
-    .map((sense) => sense.trim().replace(/\s+/g, ' ').replace(LEADING_ARTICLE[lang], ''));
+/** Without case or article. */
+export function bareSense(sense: string, lang: Lang): string {
+  return (
+    sense
+      .trim()
+      .toLowerCase()
+      // Lower-casing without a locale leaves the four Turkish i letters in three shapes.
+      .replace(/ı|i\u0307/g, 'i')
+      .replace(/’/g, "'")
+      .replace(/\s+/g, ' ')
+      .replace(LEADING_ARTICLE[lang], '')
+  );
 }
 
-/** One key for each sense in each language, without case, articles or brackets. */
+export function sensesIn(translation: string, lang: Lang): string[] {
+  return translation
+    .replace(/\([^)]*\)|\[[^\]]*\]|[?!…]/g, ' ')
+    .split(',')
+    .map((sense) => bareSense(sense, lang));
+}
+
+/** One key for each sense in each language. */
 export function senseKeys(word: Word): string[] {
   return LANGS.flatMap((lang) =>
     sensesIn(localize(word.translations, lang).text, lang).map((sense) => `${lang}:${sense}`),
   );
 }
 
+export function spellingKey({ arabic }: Spoken): string {
+  return arabic;
+}
+
 const HEARD_AS: Record<string, string> = { ṣ: 's', ṭ: 't', ḍ: 'd', ẓ: 'dh', q: 'k' };
 
-/** Equal for words that sound the same, or differ only in consonants that the voice does not keep apart. */
-export function soundKey(word: Word): string {
-  return word.transliteration.replace(/[ṣṭḍẓq ·-]/g, (sign) => HEARD_AS[sign] ?? '');
+/** Equal for forms that sound the same, or differ only in consonants that a beginner's ear confuses. */
+export function soundKey({ transliteration }: Spoken): string {
+  return transliteration.replace(/[ṣṭḍẓq ·-]/g, (sign) => HEARD_AS[sign] ?? '');
 }
