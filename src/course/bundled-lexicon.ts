@@ -1,4 +1,4 @@
-// The bulk of the shipped course. The app imports it only after its first screen is up.
+// The words and verb tables of the shipped course.
 
 import forms from '@/assets/content/conjugation-forms.json';
 import verbs from '@/assets/content/conjugation-verbs.json';
@@ -6,8 +6,6 @@ import words from '@/assets/content/words.json';
 
 import { bundledCatalog } from './bundled-catalog';
 import { createLexicon, type LexiconData } from './lexicon';
-
-export { clips } from '@/assets/content/clips';
 
 // JSON widens `pos`, `tense` and `person` to string; `npm run content` has checked them.
 export const bundledLexicon = createLexicon({ words, verbs, forms } as LexiconData, bundledCatalog);

@@ -1,7 +1,9 @@
+import { clips } from '@/assets/content/clips';
+import { planLesson } from '@/models/quiz-scopes';
 import { idsOf } from '@/testing/sample-course';
 
 import { bundledCatalog } from './bundled-catalog';
-import { bundledLexicon, clips } from './bundled-lexicon';
+import { bundledLexicon } from './bundled-lexicon';
 
 const { words } = bundledLexicon;
 
@@ -18,6 +20,13 @@ test('مِنْ and مَنْ are shipped as two words with two clips', () => {
   const files = ['مِنْ', 'مَنْ'].map((arabic) => words.find((word) => word.arabic === arabic).audioFile);
   expect(files[0]).not.toBe(files[1]);
   expect(Object.keys(clips)).toEqual(expect.arrayContaining(files));
+});
+
+test('every lesson has a quiz, and that of a review covers its book so far', () => {
+  const quizOf = (lesson) => planLesson(lesson, bundledCatalog.lessonsOf(lesson.bookId));
+  expect(bundledCatalog.lessons.filter((lesson) => quizOf(lesson).wordIds.length < 4)).toEqual([]);
+  expect(quizOf(bundledCatalog.lesson(208)).lessonIds).toEqual([201, 202, 203, 204, 205, 206, 207, 208]);
+  expect(quizOf(bundledCatalog.lesson(207))).toMatchObject({ lessonIds: [207], occasion: 'lesson' });
 });
 
 test('an unknown id is an error that names it', () => {

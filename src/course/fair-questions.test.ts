@@ -5,10 +5,10 @@ import groupBy from 'lodash/groupBy';
 import memoize from 'lodash/memoize';
 
 import { composeQuiz } from '@/models/compose-quiz';
+import { DIRECTIONS } from '@/models/directions';
 import { fairPairing } from '@/models/fairness';
 import { LANGS } from '@/models/language';
-import { DIRECTIONS } from '@/models/quiz';
-import { idsOf, planFor } from '@/testing/sample-course';
+import { idsOf, planFor, recordsWith, sameStates, TODAY } from '@/testing/sample-course';
 
 import { bundledCatalog } from './bundled-catalog';
 import { bundledLexicon } from './bundled-lexicon';
@@ -43,12 +43,16 @@ function senses(word, lang) {
 
 /** Two words that have one of these in common must not share a question. */
 function traitsIn(direction) {
-  return memoize((word) => {
-    const arabic = word.arabic.normalize('NFC');
+  function appearances(form) {
+    const arabic = form.arabic.normalize('NFC');
     const blurred = [...arabic].map((letter) => PLAIN_CONSONANTS[letter] ?? letter).join('');
-    const heard = direction === 'audio2tr' ? [`sound ${word.transliteration}`, `blurred ${blurred}`] : [];
+    const heard = direction === 'audio2tr' ? [`sound ${form.transliteration}`, `blurred ${blurred}`] : [];
+    return [`written ${arabic}`, ...heard];
+  }
+  return memoize((word) => {
+    const forms = [word, word.plural, word.present].filter(Boolean);
     const meant = LANGS.flatMap((lang) => senses(word, lang).map((sense) => `${lang} ${sense}`));
-    return [...new Set([`written ${arabic}`, ...heard, ...meant])];
+    return [...new Set([...forms.flatMap(appearances), ...meant])];
   });
 }
 
@@ -61,7 +65,9 @@ describe.each(DIRECTIONS)('every shipped word, asked as %s', (direction) => {
   let questions;
 
   beforeAll(() => {
-    questions = composeQuiz(planFor(words, { direction }), new Map(), bundledLexicon);
+    // With every word known, many are asked by their plural or present.
+    const records = recordsWith({ wordStates: sameStates(idsOf(words), { known: true }) });
+    questions = composeQuiz(planFor(words, { direction }), records, bundledLexicon, TODAY);
   });
 
   function faultsOf({ word, choices, retryChoices }, lang) {

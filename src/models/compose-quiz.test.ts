@@ -1,49 +1,31 @@
-import * as fc from 'fast-check';
+import meanBy from 'lodash/meanBy';
 import times from 'lodash/times';
 
-import { idsOf, lexiconOf, MONDAY, planFor, sampleWords, statesOf } from '@/testing/sample-course';
+import {
+  idsOf,
+  lexiconOf,
+  planFor,
+  recordsWith,
+  sameStates,
+  sampleWord,
+  sampleWords,
+  statesOf,
+  TODAY,
+} from '@/testing/sample-course';
 
 import { composeQuiz } from './compose-quiz';
-import { changeWords, graded } from './word-state';
-import { listedWordIds } from './word-lists';
+import { planList } from './quiz-scopes';
 
+const formOf = (name) => ({ arabic: name, transliteration: name, audioFile: `${name}.mp3` });
+const noun = sampleWord('noun', { plural: formOf('nouns') });
+const verb = sampleWord('verb', { pos: 'verb', present: formOf('verbs') });
 const lesson = sampleWords('one', 30);
 const secondBook = sampleWords('two', 10, { lessonId: 201 });
-const lexicon = lexiconOf([...lesson, ...secondBook]);
+const [at112, at113, at210] = [112, 113, 210].map((lessonId) => sampleWord(`at${lessonId}`, { lessonId }));
+const lexicon = lexiconOf([noun, verb, ...lesson, at112, at113, ...secondBook, at210]);
 
-function draw(source, count, states) {
-  return composeQuiz(planFor(source, { count }), states, lexicon).map(({ word }) => word.id);
-}
-
-function knowing(wordIds, states = new Map()) {
-  return changeWords(states, wordIds, (state) => graded(state, true, MONDAY));
-}
-
-test('as many words as asked or as there are, none twice, and known ones only to fill up', () => {
-  const source = fc.subarray(lesson, { minLength: 1 });
-  const count = fc.integer({ min: 1, max: 50 });
-  const property = fc.property(source, count, fc.subarray(idsOf(lesson)), (words, asked, known) => {
-    const drawn = draw(words, asked, knowing(known));
-    const unknownIn = (wordIds) => wordIds.filter((wordId) => !known.includes(wordId));
-    expect(drawn).toHaveLength(Math.min(asked, words.length));
-    expect(new Set(drawn).size).toBe(drawn.length);
-    expect(idsOf(words)).toEqual(expect.arrayContaining(drawn));
-    expect(unknownIn(drawn)).toHaveLength(Math.min(asked, unknownIn(idsOf(words)).length));
-  });
-  fc.assert(property, { seed: 4 });
-});
-
-test('three right rounds of 10 cover a lesson of 30', () => {
-  const states = times(3).reduce((before) => knowing(draw(lesson, 10, before), before), new Map());
-  expect(states.size).toBe(30);
-});
-
-test('any word of the source can be drawn, and the unknown one can come at any place', () => {
-  const states = knowing(idsOf(lesson.slice(1)));
-  const quizzes = times(100, () => draw(lesson, 5, states));
-  expect(new Set(quizzes.flat()).size).toBe(30);
-  expect(new Set(quizzes.map((wordIds) => wordIds.indexOf('one0')))).toEqual(new Set([0, 1, 2, 3, 4]));
-});
+const compose = (plan, wordStates = new Map()) =>
+  composeQuiz(plan, recordsWith({ wordStates }), lexicon, TODAY);
 
 test('two flags in each of two books ask exactly those four, each among its own book', () => {
   const [flag, star] = [{ marked: true }, { favorite: true }];
@@ -56,10 +38,49 @@ test('two flags in each of two books ask exactly those four, each among its own 
     one3: star,
     two2: star,
   });
-  const plan = planFor([], { wordIds: listedWordIds(states, 'marked'), count: 10 });
-  const questions = composeQuiz(plan, states, lexicon);
+  const questions = compose(
+    planFor([], { ...planList('marked', states, idsOf(lexicon.words)), count: 10 }),
+    states,
+  );
   expect(questions.map(({ word }) => word.id).sort()).toEqual(['one0', 'one1', 'two0', 'two1']);
   for (const { word, choices } of questions) {
     expect(choices.map((choice) => choice.lessonId)).toEqual(times(4, () => word.lessonId));
   }
+});
+
+test.each([
+  ['a list', (wordIds) => ({ source: 'favorites', wordIds })],
+  ['a part', (wordIds) => ({ source: 'lessons', occasion: 'part', wordIds })],
+  ['missed words', (wordIds) => ({ source: 'lessons', round: { kind: 'repeat', wordIds } })],
+  ['a next round', (wordIds) => ({ wordIds, round: { kind: 'next', wordIds: ['one0'] } })],
+])('in a quiz of %s, two distractors are other words of the set', (_, planOf) => {
+  const set = idsOf(lesson.slice(0, 3));
+  for (const { choices } of compose(planFor(lesson, planOf(set)))) {
+    expect(idsOf(choices)).toEqual(expect.arrayContaining(set));
+  }
+});
+
+describe('a word is asked by its other form', () => {
+  function shareByForm(word, direction, known) {
+    const states = sameStates(idsOf(known), { known: true });
+    const questions = times(200, () => compose(planFor([word], { direction }), states)[0]);
+    return meanBy(questions, ({ form }) => Number(form !== undefined));
+  }
+
+  test.each([
+    ['a plural from lesson 1.13', noun, 'ar2tr', at113],
+    ['a plural by ear', noun, 'audio2tr', at210],
+    ['a present from lesson 2.10', verb, 'ar2tr', at210],
+  ])('every other time: %s', (_, word, direction, furthest) => {
+    expect(Math.abs(shareByForm(word, direction, [word, furthest]) - 0.5)).toBeLessThan(0.12);
+  });
+
+  test.each([
+    ['before plurals are taught', noun, 'ar2tr', [noun, at112]],
+    ['before the present is taught', verb, 'ar2tr', [verb, at113]],
+    ['while it is not known', noun, 'ar2tr', [at210]],
+    ['into Arabic', noun, 'tr2ar', [noun, at210]],
+  ])('never %s', (_, word, direction, known) => {
+    expect(shareByForm(word, direction, known)).toBe(0);
+  });
 });

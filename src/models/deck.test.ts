@@ -1,7 +1,7 @@
-import { dealDeck, deckSummary, swipeCard } from './deck';
+import { dealDeck, deckSummary, swipeCard, takeBackSwipe } from './deck';
 
 function swipeThrough(wordIds, swipes) {
-  let deck = dealDeck(wordIds);
+  let deck = { ...dealDeck(wordIds), queue: wordIds };
   const grades = swipes.map((knewIt) => {
     const swiped = swipeCard(deck, knewIt);
     deck = swiped.deck;
@@ -27,6 +27,20 @@ test('the summary counts cards, not swipes', () => {
   const { deck } = swipeThrough(['a', 'b', 'c'], [false, true, true, false, false, true]);
   expect(deck).toMatchObject({ queue: [], turn: 6 });
   expect(deckSummary(deck)).toEqual({ known: 2, again: 1 });
+});
+
+test('the same words are dealt in two orders', () => {
+  const wordIds = [...'abcdefghij'];
+  const [first, second] = [dealDeck(wordIds).queue, dealDeck(wordIds).queue];
+  expect(first).not.toEqual(second);
+  expect([...first].sort()).toEqual(wordIds);
+});
+
+test('a swipe that is taken back leaves the card on top as a first showing, in a new turn', () => {
+  const before = dealDeck(['a', 'b']);
+  const deck = takeBackSwipe(swipeCard(before, false).deck, before);
+  expect(deck).toMatchObject({ queue: before.queue, turn: 2 });
+  expect(swipeCard(deck, true).grade).toEqual({ wordId: before.queue[0], isCorrect: true });
 });
 
 test('a swipe after the last card changes nothing', () => {

@@ -1,5 +1,7 @@
 // A flashcard session.
 
+import shuffle from 'lodash/shuffle';
+
 import type { Answer } from './quiz';
 
 export type Deck = {
@@ -7,12 +9,12 @@ export type Deck = {
   size: number;
   /** Cards that got "Again" at least once. */
   repeated: ReadonlySet<string>;
-  /** Counts swipes, which tells two showings of one card apart. */
+  /** Counts swipes and undos, which tells two showings of one card apart. */
   turn: number;
 };
 
 export function dealDeck(wordIds: readonly string[]): Deck {
-  return { queue: wordIds, size: wordIds.length, repeated: new Set(), turn: 0 };
+  return { queue: shuffle(wordIds), size: wordIds.length, repeated: new Set(), turn: 0 };
 }
 
 /** "I knew it" is graded only on a card's first showing, or it would cancel each "Again". */
@@ -30,6 +32,10 @@ export function swipeCard(deck: Deck, knewIt: boolean): { deck: Deck; grade?: An
     deck: { ...deck, queue: [...rest, wordId], repeated: new Set(deck.repeated).add(wordId), turn },
     grade,
   };
+}
+
+export function takeBackSwipe(deck: Deck, before: Deck): Deck {
+  return { ...before, turn: deck.turn + 1 };
 }
 
 export function deckSummary(deck: Deck): { known: number; again: number } {

@@ -7,9 +7,14 @@ import { fairPairing } from './fairness';
 
 const answer = sampleWord('answer', { lessonId: 105 });
 
-function pickFrom(others) {
-  const book = [answer, ...others];
-  return idsOf(pickDistractors(answer, book, fairPairing(book, 'ar2tr')));
+function pickFrom(others, { asked = answer, familiar = [] } = {}) {
+  const book = [asked, ...others];
+  const terms = {
+    isFairPair: fairPairing(book, 'ar2tr'),
+    familiarSets: [new Set(idsOf(familiar))],
+    textOf: (word) => word.translations.en,
+  };
+  return idsOf(pickDistractors(asked, book, terms));
 }
 
 const steps = [
@@ -35,6 +40,36 @@ test('two distractors never mean the same', () => {
   const cats = sampleWords('cat', 3, { lessonId: 105, translations: { en: 'cat' } });
   const picked = pickFrom([...cats, ...sampleWords('other', 2)]);
   expect(picked.filter((id) => id.startsWith('cat'))).toHaveLength(1);
+});
+
+test('two words of a familiar set come first, those of the lesson before others, and then the lesson', () => {
+  const familiar = [
+    ...sampleWords('far', 5, { lessonId: 109 }),
+    sampleWord('near', { lessonId: 105 }),
+    sampleWord('verb', { lessonId: 105, pos: 'verb' }),
+  ];
+  const picked = pickFrom([...familiar, sampleWord('lesson', { lessonId: 105 })], { familiar });
+  expect(picked).toEqual(['near', expect.stringMatching(/^far/), 'lesson']);
+});
+
+test.each([
+  ['a place name', { kind: 'place' }],
+  ['a grammar term', { kind: 'grammar' }],
+  ['a noun of several words', { arabic: 'several words' }],
+])('%s stands among its like, though they are of another lesson', (_, look) => {
+  const alike = times(3, (index) =>
+    sampleWord(`alike${index}`, { lessonId: 109, ...look, arabic: `${look.arabic ?? ''}${index}` }),
+  );
+  const picked = pickFrom([...sampleWords('near', 5, { lessonId: 105 }), ...alike], {
+    asked: { ...answer, ...look },
+  });
+  expect(picked.sort()).toEqual(idsOf(alike));
+});
+
+test('within a lesson, a meaning with brackets stands among others with brackets', () => {
+  const withBrackets = (id) => sampleWord(id, { lessonId: 105, translations: { en: `${id} (f.)` } });
+  const book = [...sampleWords('plain', 9, { lessonId: 105 }), ...['a', 'b', 'c'].map(withBrackets)];
+  expect(pickFrom(book, { asked: withBrackets('asked') }).sort()).toEqual(['a', 'b', 'c']);
 });
 
 test('a book with too few words is an error that names the word', () => {

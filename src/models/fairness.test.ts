@@ -1,7 +1,7 @@
 import { sampleWord } from '@/testing/sample-course';
 
+import { DIRECTIONS } from './directions';
 import { fairPairing } from './fairness';
-import { DIRECTIONS } from './quiz';
 
 function directionsSharedBy(oneFields, otherFields, others = []) {
   const pair = [sampleWord('one', oneFields), sampleWord('other', otherFields)];
@@ -32,6 +32,18 @@ test('equal letters in two different languages are no shared sense', () => {
 test('مِنْ and مَنْ are two words', () => {
   const from = { arabic: 'مِنْ', transliteration: 'min' };
   expect(directionsSharedBy(from, { arabic: 'مَنْ', transliteration: 'man' })).toEqual(DIRECTIONS);
+});
+
+describe.each(['plural', 'present'])('a word with a %s', (kind) => {
+  const form = { arabic: 'طُلَّابٌ', transliteration: 'ṭullābun' };
+
+  test('never meets the entry for that form', () => {
+    expect(directionsSharedBy({ [kind]: form }, form)).toEqual([]);
+  });
+
+  test('never meets a word with the same form', () => {
+    expect(directionsSharedBy({ [kind]: form }, { [kind]: form })).toEqual([]);
+  });
 });
 
 describe('a word that is taught twice', () => {

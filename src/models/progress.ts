@@ -1,11 +1,13 @@
 // How much of a lesson or a book is known.
 
-import sumBy from 'lodash/sumBy';
-
 import type { WordStates } from './word-state';
 
+export function knownAmong(states: WordStates, wordIds: readonly string[]): string[] {
+  return wordIds.filter((wordId) => states.get(wordId)?.known);
+}
+
 export function countKnown(states: WordStates, wordIds: readonly string[]): number {
-  return sumBy(wordIds, (wordId) => (states.get(wordId)?.known ? 1 : 0));
+  return knownAmong(states, wordIds).length;
 }
 
 /** Multiplies first: in floating point, 29 / 50 * 100 is just under 58. */

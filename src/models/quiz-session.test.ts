@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { idsOf, lexiconOf, planFor, sampleWords } from '@/testing/sample-course';
+import { idsOf, lexiconOf, planFor, recordsWith, sampleWords, TODAY } from '@/testing/sample-course';
 
 import { composeQuiz } from './compose-quiz';
 import {
@@ -16,7 +16,7 @@ const words = sampleWords('w', 12);
 const quit = { type: 'quit' };
 
 function start(count) {
-  return startSession(composeQuiz(planFor(words, { count }), new Map(), lexiconOf(words)));
+  return startSession(composeQuiz(planFor(words, { count }), recordsWith({}), lexiconOf(words), TODAY));
 }
 
 function pickEvent(session, isRight) {
@@ -35,7 +35,22 @@ test('a wrong pick shows the right choice, the wrong one and two passed over', (
   const verdicts = (session) => choices.map((choice) => verdictOn(choice, session)).sort();
   expect(verdicts(open)).toEqual(['open', 'open', 'open', 'open']);
   expect(verdicts(picked)).toEqual(['passedOver', 'passedOver', 'right', 'wrong']);
-  expect([verdictOn(word, picked), verdictOn(picked.picked, picked)]).toEqual(['right', 'wrong']);
+  expect([verdictOn(word, picked), verdictOn(picked.reply.choice, picked)]).toEqual(['right', 'wrong']);
+});
+
+test('"I don’t know" is a miss with no wrong choice, and is retried', () => {
+  const session = advanceSession(start(4), { type: 'pick', step: 0, choice: null });
+  const { word, choices } = currentQuestion(session);
+  const verdicts = choices.map((choice) => verdictOn(choice, session)).sort();
+  expect(verdicts).toEqual(['passedOver', 'passedOver', 'passedOver', 'right']);
+  expect(session.answers).toEqual([{ wordId: word.id, isCorrect: false }]);
+  expect(session.questions.slice(4)).toMatchObject([{ word }]);
+});
+
+test('a retry asks by the same form', () => {
+  const form = { kind: 'plural' };
+  const session = startSession([{ ...currentQuestion(start(1)), form }]);
+  expect(currentQuestion(answer(session, false)).form).toBe(form);
 });
 
 test('retries are a round of their own, with the same choices in another order', () => {

@@ -9,17 +9,18 @@ export type Session = {
   questions: Question[];
   gradedCount: number;
   step: number;
-  picked: Word | null;
+  /** Null until the question is answered. "I don't know" is a reply without a choice. */
+  reply: { choice: Word | null } | null;
   /** First answers only: retries are practice. */
   answers: Answer[];
 };
 
 /** A tap names the step that it was aimed at, so that a late or repeated one cannot land on the next. */
 export type SessionEvent =
-  { type: 'pick'; step: number; choice: Word } | { type: 'next'; step: number } | { type: 'quit' };
+  { type: 'pick'; step: number; choice: Word | null } | { type: 'next'; step: number } | { type: 'quit' };
 
 export function startSession(questions: Question[]): Session {
-  return { status: 'running', questions, gradedCount: questions.length, step: 0, picked: null, answers: [] };
+  return { status: 'running', questions, gradedCount: questions.length, step: 0, reply: null, answers: [] };
 }
 
 export function currentQuestion({ questions, step }: Session): Question {
@@ -41,13 +42,13 @@ export function isFullyGraded(session: Session): boolean {
 export type Verdict = 'open' | 'right' | 'wrong' | 'passedOver';
 
 export function verdictOn(choice: Word, session: Session): Verdict {
-  if (!session.picked) {
+  if (!session.reply) {
     return 'open';
   }
   if (choice.id === currentQuestion(session).word.id) {
     return 'right';
   }
-  return choice.id === session.picked.id ? 'wrong' : 'passedOver';
+  return choice.id === session.reply.choice?.id ? 'wrong' : 'passedOver';
 }
 
 /** The place within the graded round, or within the retries. */
@@ -58,18 +59,18 @@ export function placeInRound(session: Session): { place: number; size: number } 
     : { place: step + 1, size: gradedCount };
 }
 
-function pick(session: Session, choice: Word): Session {
-  if (session.picked) {
+function pick(session: Session, choice: Word | null): Session {
+  if (session.reply) {
     return session;
   }
   if (isRetry(session)) {
-    return { ...session, picked: choice };
+    return { ...session, reply: { choice } };
   }
   const question = currentQuestion(session);
-  const isCorrect = choice.id === question.word.id;
+  const isCorrect = choice?.id === question.word.id;
   return {
     ...session,
-    picked: choice,
+    reply: { choice },
     answers: [...session.answers, { wordId: question.word.id, isCorrect }],
     questions: isCorrect
       ? session.questions
@@ -78,11 +79,11 @@ function pick(session: Session, choice: Word): Session {
 }
 
 function next(session: Session): Session {
-  if (!session.picked) {
+  if (!session.reply) {
     return session;
   }
   const isLast = session.step === session.questions.length - 1;
-  return isLast ? { ...session, status: 'finished' } : { ...session, step: session.step + 1, picked: null };
+  return isLast ? { ...session, status: 'finished' } : { ...session, step: session.step + 1, reply: null };
 }
 
 export function advanceSession(session: Session, event: SessionEvent): Session {

@@ -1,19 +1,24 @@
 // The learner's preferences.
 
+import type { Direction } from './directions';
 import type { Lang } from './language';
-import type { Direction } from './quiz';
+import type { ListOrder } from './word-lists';
 
 export const THEMES = ['system', 'light', 'dark'] as const;
 export type Theme = (typeof THEMES)[number];
 
-export type Settings = {
+/** The switches of "Play all". */
+export type PlayOptions = { playsSlowly: boolean; playsInLoop: boolean; playsForms: boolean };
+
+export type Settings = PlayOptions & {
   lang: Lang;
   theme: Theme;
   autoplay: boolean;
   onboarded: boolean;
   quizDirection: Direction;
-  /** As asked in the builder, before the source's size caps it. */
+  /** As the learner asked, before a source's size caps it. */
   quizCount: number;
+  listOrder: ListOrder;
 };
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -23,4 +28,8 @@ export const DEFAULT_SETTINGS: Settings = {
   onboarded: false,
   quizDirection: 'ar2tr',
   quizCount: 10,
+  listOrder: 'lesson',
+  playsSlowly: false,
+  playsInLoop: false,
+  playsForms: false,
 };

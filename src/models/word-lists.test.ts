@@ -1,6 +1,14 @@
 import { MONDAY, statesOf, TUESDAY } from '@/testing/sample-course';
 
-import { listedWordIds, listSize, sortedWordIds } from './word-lists';
+import { listSize, readyToUnmark, sortedWordIds } from './word-lists';
+
+const listedWordIds = (states, kind) => sortedWordIds(states, kind, 'lesson', states.keys());
+
+test('only the given words whose run is full are ready to unmark', () => {
+  const full = { known: true, marked: true, run: 2 };
+  const states = statesOf({ a: full, b: { ...full, run: 1 }, c: { known: true }, notGiven: full });
+  expect(readyToUnmark(states, ['a', 'b', 'c', 'd'])).toEqual(['a']);
+});
 
 test('each list holds its own words, and a word missed once is not yet difficult', () => {
   const states = statesOf({

@@ -1,14 +1,15 @@
 // The learner's own lists: who belongs to each, and in which order.
 
-import sortBy from 'lodash/sortBy';
-
-import { isDifficult, type WordState, type WordStates } from './word-state';
+import { FULL_RUN, isDifficult, runIn, type Tag, type WordState, type WordStates } from './word-state';
 
 export const LIST_KINDS = ['marked', 'favorites', 'difficult'] as const;
 export type ListKind = (typeof LIST_KINDS)[number];
 
 export const LIST_ORDERS = ['lesson', 'date'] as const;
 export type ListOrder = (typeof LIST_ORDERS)[number];
+
+/** The tag that puts a word on a list. */
+export const LIST_TAGS: Partial<Record<ListKind, Tag>> = { marked: 'marked', favorites: 'favorite' };
 
 type Membership = {
   includes: (state: WordState) => boolean;
@@ -29,10 +30,6 @@ export function listSize(states: WordStates, kind: ListKind): number {
   return members(states, kind).length;
 }
 
-export function listedWordIds(states: WordStates, kind: ListKind): string[] {
-  return members(states, kind).map((state) => state.wordId);
-}
-
 /** By date, the newest comes first and ties keep course order. */
 export function sortedWordIds(
   states: WordStates,
@@ -41,13 +38,23 @@ export function sortedWordIds(
   courseWordIds: Iterable<string>,
 ): string[] {
   const { includes, since } = MEMBERSHIP[kind];
-  const byLesson: WordState[] = [];
+  const listed: WordState[] = [];
   for (const wordId of courseWordIds) {
     const state = states.get(wordId);
     if (state && includes(state)) {
-      byLesson.push(state);
+      listed.push(state);
     }
   }
-  const newestFirst = (state: WordState): number => -new Date(since(state) ?? 0).getTime();
-  return (order === 'date' ? sortBy(byLesson, newestFirst) : byLesson).map((state) => state.wordId);
+  if (order === 'date') {
+    // The dates are all in UTC, so their text sorts as they do.
+    listed.sort((one, other) => {
+      const [first, second] = [since(one) ?? '', since(other) ?? ''];
+      return Number(first < second) - Number(first > second);
+    });
+  }
+  return listed.map((state) => state.wordId);
+}
+
+export function readyToUnmark(states: WordStates, wordIds: readonly string[]): string[] {
+  return wordIds.filter((wordId) => runIn(states, wordId) === FULL_RUN);
 }

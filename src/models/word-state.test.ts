@@ -6,7 +6,7 @@ import {
   changeWords,
   graded,
   isDifficult,
-  knownAndMarked,
+  retagged,
   tagged,
   toggled,
   withoutProgress,
@@ -66,10 +66,13 @@ describe('stars and flags', () => {
     expect(withoutTags(stateOf('a', { ...tags, ...progress }))).toEqual(stateOf('a', progress));
   });
 
-  test('only the asked words that are both known and marked are offered for unmarking', () => {
-    const both = { known: true, marked: true };
-    const states = statesOf({ a: both, b: { known: true }, c: { marked: true }, notAsked: both });
-    expect([...knownAndMarked(states, ['a', 'b', 'c', 'd']).keys()]).toEqual(['a']);
+  test('a run goes with its flag or with a reset, and comes back with the flag unless the word was missed', () => {
+    const before = stateOf('a', { ...tags, known: true, run: 2 });
+    const unflagged = toggled(before, 'marked', TUESDAY);
+    expect([unflagged.run, withoutProgress(before).run]).toEqual([undefined, undefined]);
+    expect(toggled(before, 'favorite', TUESDAY).run).toBe(2);
+    expect(retagged(unflagged, 'marked', before)).toEqual(before);
+    expect(retagged(graded(unflagged, false, TUESDAY), 'marked', before).run).toBeUndefined();
   });
 });
 

@@ -2,6 +2,7 @@
 
 export const MAX_DIFFICULTY = 5;
 const DIFFICULT_FROM = 2;
+export const FULL_RUN = 2;
 
 export type WordState = {
   wordId: string;
@@ -9,6 +10,8 @@ export type WordState = {
   favoritedAt?: string;
   marked: boolean;
   markedAt?: string;
+  /** A marked word's right quiz answers in a row. Left out at 0. */
+  run?: number;
   difficulty: number;
   difficultAt?: string;
   known: boolean;
@@ -22,8 +25,12 @@ export type Tag = 'favorite' | 'marked';
 
 const TAG_DATES = { favorite: 'favoritedAt', marked: 'markedAt' } as const;
 
-function untouched(wordId: string): WordState {
-  return { wordId, favorite: false, marked: false, difficulty: 0, known: false };
+export function stateIn(states: WordStates, wordId: string): WordState {
+  return states.get(wordId) ?? { wordId, favorite: false, marked: false, difficulty: 0, known: false };
+}
+
+export function runIn(states: WordStates, wordId: string): number {
+  return states.get(wordId)?.run ?? 0;
 }
 
 export function isAtDefaults(state: WordState): boolean {
@@ -42,7 +49,7 @@ export function changeWords(
 ): WordStates {
   const changed = new Map(states);
   for (const wordId of wordIds) {
-    const state = change(changed.get(wordId) ?? untouched(wordId));
+    const state = change(stateIn(changed, wordId));
     if (isAtDefaults(state)) {
       changed.delete(wordId);
     } else {
@@ -58,11 +65,19 @@ export function tagged(state: WordState, tag: Tag, date: string | undefined): Wo
 }
 
 export function untagged(state: WordState, tag: Tag): WordState {
-  return { ...state, [tag]: false, [TAG_DATES[tag]]: undefined };
+  const run = tag === 'marked' ? undefined : state.run;
+  return { ...state, [tag]: false, [TAG_DATES[tag]]: undefined, run };
 }
 
 export function toggled(state: WordState, tag: Tag, now: string): WordState {
   return state[tag] ? untagged(state, tag) : tagged(state, tag, now);
+}
+
+/** Puts a tag back with its earlier date, and a flag with its run unless the word was missed since. */
+export function retagged(state: WordState, tag: Tag, before: WordState): WordState {
+  const restored = { ...state, [tag]: true, [TAG_DATES[tag]]: before[TAG_DATES[tag]] };
+  const wasMissed = state.difficulty > before.difficulty || (before.known && !state.known);
+  return tag === 'marked' && !wasMissed ? { ...restored, run: before.run } : restored;
 }
 
 export function graded(state: WordState, isCorrect: boolean, now: string): WordState {
@@ -71,6 +86,7 @@ export function graded(state: WordState, isCorrect: boolean, now: string): WordS
     : Math.min(state.difficulty + 1, MAX_DIFFICULTY);
   return {
     ...state,
+    run: isCorrect ? state.run : undefined,
     difficulty,
     difficultAt: isDifficult({ difficulty }) ? (state.difficultAt ?? now) : undefined,
     known: isCorrect && state.difficulty === 0,
@@ -78,25 +94,43 @@ export function graded(state: WordState, isCorrect: boolean, now: string): WordS
   };
 }
 
+/** A run is full only once the word is known. */
+export function withLongerRun(state: WordState): WordState {
+  return { ...state, run: Math.min((state.run ?? 0) + 1, state.known ? FULL_RUN : FULL_RUN - 1) };
+}
+
+export function withoutDifficulty(state: WordState): WordState {
+  return { ...state, difficulty: 0, difficultAt: undefined };
+}
+
 export function withoutProgress(state: WordState): WordState {
-  return { ...state, difficulty: 0, difficultAt: undefined, known: false, lastSeenAt: undefined };
+  return { ...withoutDifficulty(state), run: undefined, known: false, lastSeenAt: undefined };
+}
+
+/** For Undo: progress as it was before, beside the star and flag as they are now. */
+export function withProgressOf(state: WordState, before: WordState): WordState {
+  const { difficulty, difficultAt, known, lastSeenAt } = before;
+  const run = state.marked && state.markedAt === before.markedAt ? before.run : undefined;
+  return { ...state, run, difficulty, difficultAt, known, lastSeenAt };
 }
 
 export function withoutTags(state: WordState): WordState {
   return untagged(untagged(state, 'favorite'), 'marked');
 }
 
-/** An empty course means that the content failed to load, not that every word was withdrawn. */
-export function withoutWithdrawnWords(states: WordStates, course: ReadonlySet<string>): WordStates {
-  const withdrawn = course.size === 0 ? [] : [...states.keys()].filter((wordId) => !course.has(wordId));
-  return withdrawn.length === 0 ? states : changeWords(states, withdrawn, ({ wordId }) => untouched(wordId));
-}
-
-export function knownAndMarked(states: WordStates, wordIds: readonly string[]): WordStates {
-  return new Map(
-    wordIds.flatMap((wordId) => {
-      const state = states.get(wordId);
-      return state?.known && state.marked ? [[wordId, state] as const] : [];
-    }),
-  );
+/** Two records of one word become one, which loses no star, flag or difficulty. */
+export function combined(kept: WordState, other: WordState): WordState {
+  const { difficulty, difficultAt } = other.difficulty > kept.difficulty ? other : kept;
+  return {
+    ...kept,
+    favorite: kept.favorite || other.favorite,
+    favoritedAt: kept.favoritedAt ?? other.favoritedAt,
+    marked: kept.marked || other.marked,
+    markedAt: kept.markedAt ?? other.markedAt,
+    run: difficulty === kept.difficulty ? kept.run : undefined,
+    difficulty,
+    difficultAt,
+    known: kept.known && difficulty === 0,
+    lastSeenAt: kept.lastSeenAt ?? other.lastSeenAt,
+  };
 }

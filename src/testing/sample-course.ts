@@ -7,10 +7,13 @@ import { createCatalog } from '@/course/catalog';
 import { createLexicon, type Lexicon } from '@/course/lexicon';
 import type { Word } from '@/models/content';
 import type { QuizPlan } from '@/models/quiz';
+import { EMPTY_RECORDS, type Records } from '@/models/records';
+import { dayOf, type Schedules } from '@/models/schedule';
 import type { WordState, WordStates } from '@/models/word-state';
 
 export const MONDAY = '2027-01-04T09:00:00.000Z';
 export const TUESDAY = '2027-01-05T09:00:00.000Z';
+export const TODAY = dayOf(new Date(MONDAY));
 
 /** Like no other word, unless `fields` make it so. Lesson 203 is in book 2. */
 export function sampleWord(id: string, fields: Partial<Word> = {}): Word {
@@ -19,7 +22,7 @@ export function sampleWord(id: string, fields: Partial<Word> = {}): Word {
     lessonId: 101,
     order: 1,
     pos: 'noun',
-    arabic: `arabic ${id}`,
+    arabic: `arabic ${id}`.replaceAll(' ', '_'),
     transliteration: `sound${id}`,
     audioFile: `${id}.mp3`,
     translations: { en: `meaning ${id}` },
@@ -51,6 +54,19 @@ export function planFor(words: readonly Word[], fields: Partial<QuizPlan> = {}):
 
 export function stateOf(wordId: string, fields: Partial<WordState> = {}): WordState {
   return { wordId, favorite: false, marked: false, difficulty: 0, known: false, ...fields };
+}
+
+export function sameStates(wordIds: readonly string[], fields: Partial<WordState>): WordStates {
+  return new Map(wordIds.map((wordId) => [wordId, stateOf(wordId, fields)]));
+}
+
+export function dueOn(day: number, wordIds: readonly string[]): Schedules {
+  const memory = { stability: 3, difficulty: 5, answeredOn: Math.min(day, TODAY) - 3, dueOn: day };
+  return new Map(wordIds.map((wordId) => [wordId, { wordId, ...memory }]));
+}
+
+export function recordsWith(fields: Partial<Records>): Records {
+  return { ...EMPTY_RECORDS, ...fields };
 }
 
 export function statesOf(fieldsById: Record<string, Partial<WordState>>): WordStates {
