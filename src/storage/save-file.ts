@@ -1,4 +1,4 @@
-// Loads and saves the records so that a save cut at any point leaves the old ones or the new.
+// Loads and saves the records so that a kill, a power cut or a failing read leaves a whole copy of them.
 
 import { EMPTY_RECORDS, type Records } from '@/models/records';
 
@@ -7,48 +7,84 @@ import { decodeRecords, encodeRecords, type Decoded } from './save-format';
 
 export const MAIN_FILE = 'progress.json';
 export const TEMPORARY_FILE = 'progress.tmp.json';
+export const COPY_FILE = 'progress.copy.json';
 
-export type SaveProblem = 'saveFailed' | 'newerSave';
+const READ_TRIES = 3;
+
+/** Why no file may be written or moved. */
+type Hold = 'newerSave' | 'unreadSave';
+export type SaveProblem = Hold | 'restoredSave' | 'damagedSave' | 'saveFailed';
 
 export type SaveFile = {
   records: Records;
-  isFromNewerApp: boolean;
+  /** What opening it found wrong. */
+  problem: SaveProblem | null;
   save: (records: Records) => SaveProblem | null;
 };
 
-function load(backend: Backend, name: string): Decoded | 'missing' {
+type Found = { name: string; content: Decoded | 'missing' | 'unread' };
+
+function load(backend: Backend, name: string, triesLeft = READ_TRIES): Found {
   try {
     const text = backend.read(name);
-    return text === null ? 'missing' : decodeRecords(text);
+    return { name, content: text === null ? 'missing' : decodeRecords(text) };
   } catch {
-    return 'unreadable';
+    return triesLeft > 1 ? load(backend, name, triesLeft - 1) : { name, content: 'unread' };
   }
 }
 
-export function openSaveFile(backend: Backend): SaveFile {
-  const main = load(backend, MAIN_FILE);
-  const temporary = load(backend, TEMPORARY_FILE);
-  const loaded = [main, temporary].find((file) => typeof file === 'object');
-  const isFromNewerApp = main === 'newer' || temporary === 'newer';
+function isWhole(file: Found): file is Found & { content: Records } {
+  return typeof file.content === 'object';
+}
 
-  let mainIsUnreadable = main === 'unreadable';
+function holdOn(files: Found[]): Hold | null {
+  if (files.some(({ content }) => content === 'newer')) {
+    return 'newerSave';
+  }
+  return files.some(({ content }) => content === 'unread') ? 'unreadSave' : null;
+}
+
+export function openSaveFile(backend: Backend): SaveFile {
+  const latest = [load(backend, MAIN_FILE), load(backend, TEMPORARY_FILE)];
+  const files = latest.some(isWhole) ? latest : [...latest, load(backend, COPY_FILE)];
+  const opened = files.find(isWhole);
+  const hold = holdOn(files);
+  // A cut temporary file behind a whole main one is only a save that did not happen.
+  const passedOver = opened ? files.slice(0, files.indexOf(opened)) : files;
+  const damaged = passedOver.filter(({ content }) => content === 'invalid');
+
   // A move deletes its target first, so until it ends the temporary file may be the only copy.
-  let moveIsUnfinished = loaded === temporary;
+  const pendingMoves: [from: string, to: string][] = damaged.map(({ name }) => [
+    name,
+    name.replace('.json', `.unreadable-${Date.now()}.json`),
+  ]);
+  if (opened?.name === TEMPORARY_FILE) {
+    pendingMoves.push([TEMPORARY_FILE, MAIN_FILE]);
+  }
+  let isCopyDue = opened !== undefined && opened.name !== COPY_FILE;
 
   function finishPendingMoves(): void {
-    if (mainIsUnreadable) {
-      backend.move(MAIN_FILE, `progress.unreadable-${Date.now()}.json`);
-      mainIsUnreadable = false;
-    }
-    if (moveIsUnfinished) {
-      backend.move(TEMPORARY_FILE, MAIN_FILE);
-      moveIsUnfinished = false;
+    for (const [from, to] of [...pendingMoves]) {
+      backend.move(from, to);
+      pendingMoves.shift();
     }
   }
 
+  function write(records: Records): void {
+    finishPendingMoves();
+    backend.write(TEMPORARY_FILE, encodeRecords(records));
+    if (isCopyDue) {
+      // Moved and not written, as the power cut that empties one newly written file would empty both.
+      isCopyDue = false;
+      backend.move(MAIN_FILE, COPY_FILE);
+    }
+    pendingMoves.push([TEMPORARY_FILE, MAIN_FILE]);
+    finishPendingMoves();
+  }
+
   function attempt(steps: () => void): SaveProblem | null {
-    if (isFromNewerApp) {
-      return 'newerSave';
+    if (hold) {
+      return hold;
     }
     try {
       steps();
@@ -61,15 +97,11 @@ export function openSaveFile(backend: Backend): SaveFile {
   // If this fails, the first save tries again and reports it.
   attempt(finishPendingMoves);
 
+  const isLossLikely = damaged.length > 0 || opened?.name === COPY_FILE;
+  const loss = opened ? 'restoredSave' : 'damagedSave';
   return {
-    records: loaded ?? EMPTY_RECORDS,
-    isFromNewerApp,
-    save: (records) =>
-      attempt(() => {
-        finishPendingMoves();
-        backend.write(TEMPORARY_FILE, encodeRecords(records));
-        moveIsUnfinished = true;
-        finishPendingMoves();
-      }),
+    records: opened?.content ?? EMPTY_RECORDS,
+    problem: hold ?? (isLossLikely ? loss : null),
+    save: (records) => attempt(() => write(records)),
   };
 }

@@ -4,8 +4,8 @@ import { disk, resetDisk, textsOnDisk } from '@/testing/fake-file-system';
 import { MONDAY } from '@/testing/sample-course';
 
 import { deviceBackend } from './device-backend';
-import saved from './fixtures/version-1.json';
-import { MAIN_FILE } from './save-file';
+import saved from './fixtures/version-2.json';
+import { COPY_FILE, MAIN_FILE } from './save-file';
 import { openStore } from './store';
 
 jest.mock('expo-file-system', () => jest.requireActual('@/testing/fake-file-system'));
@@ -64,6 +64,51 @@ test('deleting the history keeps words and settings', () => {
   expect(JSON.parse(textsOnDisk()[MAIN_FILE])).toEqual({ ...saved, quizRecords: [] });
 });
 
+test('a launch keeps the file that opened well as the copy, and a first launch writes nothing', () => {
+  launch().keepCopy();
+  expect(textsOnDisk()).toEqual({});
+  resetDisk({ [MAIN_FILE]: JSON.stringify(saved) });
+  launch().keepCopy();
+  expect([MAIN_FILE, COPY_FILE].map((name) => JSON.parse(textsOnDisk()[name]))).toEqual([saved, saved]);
+});
+
+test('a save that could not be read at launch opens with the next change, which is kept too', () => {
+  resetDisk({ [MAIN_FILE]: JSON.stringify(saved) });
+  disk.failingReads[MAIN_FILE] = 3;
+  const store = launch();
+  expect(store.get('wordStates').size).toBe(0);
+  toggleStar(store, 'a');
+  toggleStar(store, 'w0003');
+  store.set({ settings: { ...store.get('settings'), lang: 'fr' } });
+  jest.runAllTimers();
+  expect(starredAfterRelaunch()).toEqual(['a', ...saved.wordStates.map(({ wordId }) => wordId)]);
+  expect(store.get('wordStates').get('w0003')).toMatchObject({ known: true, favorite: true });
+  expect(store.get('settings')).toEqual({ ...saved.settings, lang: 'fr' });
+  expect(store.get('quizRecords')).toEqual(saved.quizRecords);
+  expect(onProblem.mock.calls).toEqual([['unreadSave']]);
+});
+
+test('two tabs that each change a word before either has saved keep both changes', () => {
+  const listeners = [];
+  const backend = { ...deviceBackend, watch: (_, onWritten) => listeners.push(onWritten) };
+  const tabs = [openStore(backend, onProblem), openStore(backend, onProblem)];
+  function toggleInBoth(...wordIds) {
+    tabs.forEach((tab, index) => toggleStar(tab, wordIds[index]));
+    tabs.forEach((tab, index) => {
+      tab.flush();
+      listeners[1 - index]();
+    });
+  }
+
+  toggleInBoth('a', 'b');
+  expect(starredAfterRelaunch()).toEqual(['a', 'b']);
+  toggleInBoth('c', 'a');
+  expect(tabs.map((tab) => [...tab.get('wordStates').keys()])).toEqual([
+    ['b', 'c'],
+    ['b', 'c'],
+  ]);
+});
+
 describe('on a full disk', () => {
   let store;
 
@@ -98,7 +143,7 @@ describe('on a full disk', () => {
 });
 
 test('over a newer file the app runs empty, and says so at launch and on a change', () => {
-  resetDisk({ [MAIN_FILE]: '{"version":2}' });
+  resetDisk({ [MAIN_FILE]: '{"version":3}' });
   const store = launch();
   expect(store.observable.getState()).toEqual(EMPTY_RECORDS);
   toggleStar(store, 'a');

@@ -8,15 +8,24 @@ export const disk = {
   stepsLeft: Infinity,
   /** Bytes that all files together may take. */
   capacity: Infinity,
-  /** Files that exist, but throw when they are read. */
-  damaged: new Set<string>(),
+  /** For a file that exists, how many of its next reads throw. */
+  failingReads: {} as Record<string, number>,
+  /** What was written since the last reset, which a power cut may leave empty. */
+  unsynced: new Set<Buffer>(),
 };
 
 export function resetDisk(texts: Record<string, string> = {}): void {
   disk.files = new Map(Object.entries(texts).map(([name, text]) => [name, Buffer.from(text)]));
   disk.stepsLeft = Infinity;
   disk.capacity = Infinity;
-  disk.damaged = new Set();
+  disk.failingReads = {};
+  disk.unsynced = new Set();
+}
+
+export function cutPower(): void {
+  for (const [name, bytes] of disk.files) {
+    disk.files.set(name, disk.unsynced.has(bytes) ? Buffer.alloc(0) : bytes);
+  }
 }
 
 export function textsOnDisk(): Record<string, string> {
@@ -50,7 +59,7 @@ export class File {
 
   textSync(): string {
     const bytes = disk.files.get(this.name);
-    if (!bytes || disk.damaged.has(this.name)) {
+    if (!bytes || disk.failingReads[this.name]-- > 0) {
       throw new Error(`${this.name} cannot be read.`);
     }
     return bytes.toString();
@@ -64,6 +73,7 @@ export class File {
     const freeSpace = Math.max(disk.capacity - Buffer.concat([...disk.files.values()]).length, 0);
     const written = Math.min(bytes.length, disk.stepsLeft, freeSpace);
     disk.files.set(this.name, bytes.subarray(0, written));
+    disk.unsynced.add(disk.files.get(this.name));
     disk.stepsLeft -= written;
     if (written < bytes.length) {
       throw CUT_SHORT;
@@ -86,7 +96,6 @@ export class File {
     }
     disk.files.delete(this.name);
     disk.files.set(target.name, bytes);
-    disk.damaged.delete(this.name);
     this.uri = target.uri;
   }
 }
