@@ -5,14 +5,15 @@ import {
   setAudioModeAsync,
 } from '@/testing/fake-native-audio';
 
-import { createExpoPlayer, LOAD_TIMEOUT_MS } from './expo-player';
+import { createExpoPlayer } from './expo-player';
+import { LOAD_TIMEOUT_MS } from './native-playback';
 import { createSpeaker } from './speaker';
 
 jest.mock('expo-audio', () => jest.requireActual('@/testing/fake-native-audio'));
 jest.useFakeTimers();
 
-const [A, B] = [1, 2];
-const clips = { 'a.mp3': () => A, 'b.mp3': () => B };
+const [A, B, SILENCE] = [1, 2, 3];
+const loadSounds = async () => ({ clips: { 'a.mp3': () => A, 'b.mp3': () => B }, silence: SILENCE });
 const toast = jest.fn();
 const wait = (milliseconds = 0) => jest.advanceTimersByTimeAsync(milliseconds);
 const liveAssets = () => livePlayers().map(({ asset }) => asset);
@@ -29,7 +30,7 @@ beforeEach(() => {
   jest.clearAllTimers();
   jest.clearAllMocks();
   nativePlayers.length = 0;
-  player = createExpoPlayer(async () => clips);
+  player = createExpoPlayer(loadSounds, 'ios');
   speaker = createSpeaker(player, toast);
 });
 
@@ -45,6 +46,85 @@ test('playback in silent mode is turned on before the first clip, and only once'
   expect(setAudioModeAsync.mock.calls).toEqual([
     [expect.objectContaining({ playsInSilentMode: true, shouldPlayInBackground: false })],
   ]);
+});
+
+test('Android is given no audio mode, which would turn its speakerphone on', async () => {
+  void createExpoPlayer(loadSounds, 'android').play('a.mp3', 1);
+  await wait();
+  expect([liveAssets(), setAudioModeAsync.mock.calls]).toEqual([[A], []]);
+});
+
+describe('the system interrupts a clip, which is released and has not failed', () => {
+  afterEach(() => expect([livePlayers(), toast.mock.calls]).toEqual([[], []]));
+
+  test.each([
+    ['when it reports a pause', { playing: false }, 1],
+    ['when it reports nothing more', {}, 3000],
+  ])('%s', async (_, status, milliseconds) => {
+    const saying = speaker.say('a.mp3');
+    await wait();
+    nativePlayers[0].report({ duration: 1 });
+    nativePlayers[0].report({ duration: 1, currentTime: 0.3, ...status });
+    await wait(milliseconds);
+    await expect(saying).resolves.toBe('interrupted');
+  });
+
+  test('when it refuses to start it during a call', async () => {
+    const create = createAudioPlayer.getMockImplementation();
+    const play = () => {
+      throw new Error('Session activation failed');
+    };
+    createAudioPlayer.mockImplementationOnce((asset) => Object.assign(create(asset), { play }));
+    const saying = speaker.say('a.mp3');
+    await wait(1);
+    await expect(saying).resolves.toBe('interrupted');
+  });
+
+  test('during the silence between two words', async () => {
+    const resting = speaker.rest(2000);
+    await wait();
+    expect(liveAssets()).toEqual([SILENCE]);
+    nativePlayers[0].report({ duration: 12 });
+    nativePlayers[0].report({ duration: 12, currentTime: 0.3, playing: false });
+    await wait(1);
+    await expect(resting).resolves.toBe('interrupted');
+  });
+});
+
+test('a pause that is reported just before the finish is no interruption', async () => {
+  const playback = player.play('a.mp3', 1);
+  await wait();
+  nativePlayers[0].report({ duration: 1 });
+  nativePlayers[0].report({ duration: 1, currentTime: 1, playing: false });
+  await wait(200);
+  nativePlayers[0].report({ duration: 1, playing: false, didJustFinish: true });
+  await expect(playback).resolves.toBe('finished');
+});
+
+test('a rest lasts its time and leaves no player', async () => {
+  const resting = player.rest(2000);
+  await wait(1999);
+  expect(liveAssets()).toEqual([SILENCE]);
+  await wait(1);
+  expect([await resting, livePlayers()]).toEqual(['finished', []]);
+});
+
+test.each([
+  ['just before', [() => speaker.say('a.mp3'), () => speaker.setIsInForeground(false)]],
+  ['just after', [() => speaker.setIsInForeground(false), () => speaker.say('a.mp3')]],
+])('a sound that is asked for %s the app leaves never starts', async (_, steps) => {
+  steps.forEach((step) => step());
+  await wait();
+  expect(nativePlayers).toEqual([]);
+});
+
+test('a clip that failed plays again once the app has returned to the foreground', async () => {
+  (await say('a.mp3')).report({ error: 'Busy' });
+  await wait();
+  speaker.setIsInForeground(false);
+  speaker.setIsInForeground(true);
+  await say('a.mp3');
+  expect(liveAssets()).toEqual([A]);
 });
 
 test('a clip still plays if the audio mode is refused', async () => {
@@ -90,7 +170,7 @@ test('A then B while A still loads plays only B, with no toast', async () => {
   const first = await say('a.mp3');
   const second = await say('b.mp3');
   first.report({ error: 'Aborted' });
-  second.report({ duration: 1 });
+  second.report({ duration: 10 });
   await wait(2 * LOAD_TIMEOUT_MS);
   expect(liveAssets()).toEqual([B]);
   expect(toast).not.toHaveBeenCalled();
@@ -103,7 +183,7 @@ test('A then B in one tick never starts A', async () => {
 });
 
 test('a slow play lowers the rate for that play only', async () => {
-  speaker.saySlowly('a.mp3');
+  speaker.say('a.mp3', { isSlow: true });
   await wait();
   await say('a.mp3');
   expect(nativePlayers.map(({ rate }) => rate)).toEqual([0.65, 1]);
@@ -112,10 +192,10 @@ test('a slow play lowers the rate for that play only', async () => {
 describe('one toast is shown, that clip alone is disabled and no player is left', () => {
   async function expectOnlyBroken(audioFile) {
     await wait();
-    expect([...speaker.observable.getState().brokenFiles]).toEqual([audioFile]);
+    expect([...speaker.failedFiles.getState()]).toEqual([audioFile]);
     await say(audioFile);
     expect(livePlayers()).toEqual([]);
-    (await say('b.mp3')).report({ duration: 1 });
+    (await say('b.mp3')).report({ duration: 10 });
     await wait(2 * LOAD_TIMEOUT_MS);
     expect(liveAssets()).toEqual([B]);
     expect(toast).toHaveBeenCalledTimes(1);

@@ -1,83 +1,84 @@
-// The player on expo-audio. Each clip gets its own native player, as status events do not name their source.
+// The player on expo-audio.
 
-import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
+import { setAudioModeAsync } from 'expo-audio';
 import once from 'lodash/once';
+import type { PlatformOSType } from 'react-native';
 
+import { startPlayback } from './native-playback';
 import type { PlaybackEnd, Player } from './player';
 
-// A bad file sometimes reports no error at all.
-export const LOAD_TIMEOUT_MS = 4000;
+export type Sounds = {
+  clips: Readonly<Record<string, () => number>>;
+  /** Longer than any rest. */
+  silence: number;
+};
 
-export type Clips = Readonly<Record<string, () => number>>;
+export function createExpoPlayer(loadSounds: () => Promise<Sounds>, platform: PlatformOSType): Player {
+  let endCurrent: ((end: PlaybackEnd) => void) | undefined;
 
-export function createExpoPlayer(loadClips: () => Promise<Clips>): Player {
-  let stopCurrent: (() => void) | undefined;
+  const setMode = once(async () => {
+    // Android needs no mode, and setting one turns its speakerphone on.
+    if (platform === 'ios') {
+      // Without the mode a clip still plays on an unmuted phone, so a failure here is not the clip's.
+      await setAudioModeAsync({
+        playsInSilentMode: true,
+        shouldPlayInBackground: false,
+        interruptionMode: 'mixWithOthers',
+      }).catch(() => undefined);
+    }
+  });
 
-  // Without the mode a clip still plays on an unmuted phone, so a failure here is not the clip's.
-  const setMode = once(() =>
-    setAudioModeAsync({
-      playsInSilentMode: true,
-      shouldPlayInBackground: false,
-      interruptionMode: 'mixWithOthers',
-    }).catch(() => undefined),
-  );
-
-  function play(audioFile: string, rate: number): Promise<PlaybackEnd> {
-    stopCurrent?.();
+  /** Without an asset, it lasts until it is ended from outside. */
+  function sound(pickAsset: (sounds: Sounds) => number | null, rate: number): Promise<PlaybackEnd> {
+    endCurrent?.('stopped');
     return new Promise((resolve, reject) => {
-      let native: AudioPlayer | undefined;
-      let subscription: { remove: () => void } | undefined;
-      let loadTimer: ReturnType<typeof setTimeout> | undefined;
+      let release: (() => void) | undefined;
       let isOver = false;
 
-      function end(settle: () => void): void {
-        if (isOver) {
-          return;
-        }
+      const cleanUp = once(() => {
         isOver = true;
-        clearTimeout(loadTimer);
-        subscription?.remove();
-        // A paused player resumes after the background, and about 40 unreleased ones silence Android.
-        native?.pause();
-        native?.remove();
-        native?.release();
-        settle();
+        release?.();
+      });
+
+      function onEnd(end: PlaybackEnd): void {
+        cleanUp();
+        resolve(end);
       }
 
-      function fail(cause: unknown): void {
-        end(() => reject(new Error(`${audioFile} cannot be played.`, { cause })));
+      function onError(cause: unknown): void {
+        cleanUp();
+        reject(new Error('The clip cannot be played.', { cause }));
       }
 
-      function start(clips: Clips): void {
-        const asset = clips[audioFile];
-        if (isOver) {
-          return;
+      function start(sounds: Sounds): void {
+        const asset = isOver ? null : pickAsset(sounds);
+        if (asset !== null) {
+          release = startPlayback(asset, rate, { onEnd, onError });
         }
-        if (!asset) {
-          fail('It is not bundled.');
-          return;
-        }
-        // Otherwise iOS ends the audio session 100 ms after a pause, while the next clip is loading.
-        native = createAudioPlayer(asset(), { keepAudioSessionActive: true });
-        loadTimer = setTimeout(() => fail('It did not load in time.'), LOAD_TIMEOUT_MS);
-        subscription = native.addListener('playbackStatusUpdate', (status) => {
-          if (status.error) {
-            fail(status.error);
-          } else if (status.didJustFinish) {
-            end(() => resolve('finished'));
-          } else if (status.duration > 0) {
-            // Not `isLoaded`, which the web reports from the start.
-            clearTimeout(loadTimer);
-          }
-        });
-        native.setPlaybackRate(rate, 'high');
-        native.play();
       }
 
-      stopCurrent = () => end(() => resolve('stopped'));
-      setMode().then(loadClips).then(start).catch(fail);
+      endCurrent = onEnd;
+      setMode().then(loadSounds).then(start).catch(onError);
     });
   }
 
-  return { play, stop: () => stopCurrent?.() };
+  function play(audioFile: string, rate: number): Promise<PlaybackEnd> {
+    return sound(({ clips }) => {
+      const asset = clips[audioFile];
+      if (!asset) {
+        throw new Error(`${audioFile} is not bundled.`);
+      }
+      return asset();
+    }, rate);
+  }
+
+  // A phone tells of a call or of unplugged headphones only by pausing what plays, so silence is played.
+  function rest(milliseconds: number): Promise<PlaybackEnd> {
+    const resting = sound(({ silence }) => (platform === 'web' ? null : silence), 1);
+    const end = endCurrent;
+    const timer = setTimeout(() => end?.('finished'), milliseconds);
+    return resting.catch((): PlaybackEnd => 'interrupted').finally(() => clearTimeout(timer));
+  }
+
+  return { play, rest, stop: () => endCurrent?.('stopped') };
 }

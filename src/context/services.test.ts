@@ -2,6 +2,7 @@ import { bundledCatalog } from '@/course/bundled-catalog';
 import { createCatalog } from '@/course/catalog';
 import { deviceBackend } from '@/storage/device-backend';
 import version1 from '@/storage/fixtures/version-1.json';
+import version2 from '@/storage/fixtures/version-2.json';
 import { MAIN_FILE } from '@/storage/save-file';
 import { disk, resetDisk, textsOnDisk } from '@/testing/fake-file-system';
 import { stateOf } from '@/testing/sample-course';
@@ -16,18 +17,27 @@ function launchOn(file, parts = {}) {
   resetDisk({ [MAIN_FILE]: JSON.stringify(file) });
   const player = createStandInPlayer();
   const services = createServices({ backend: deviceBackend, player, catalog: bundledCatalog, ...parts });
-  jest.runAllTimers();
+  services.store.keepCopy();
   return services;
 }
 
 const savedFile = () => JSON.parse(textsOnDisk()[MAIN_FILE]);
 
-test('a file of format version 1 opens whole against the shipped course', () => {
-  const { store, toast } = launchOn(version1);
-  expect([...store.get('wordStates').values()]).toEqual(version1.wordStates);
-  expect(store.get('quizRecords')).toEqual(version1.quizRecords);
-  expect(store.get('settings')).toMatchObject(version1.settings);
-  expect(toast.getState()).toBeNull();
+test.each([version1, version2])(
+  'a file of format version $version opens whole against the shipped course',
+  (file) => {
+    const { store, toast } = launchOn(file);
+    expect([...store.get('wordStates').values()]).toEqual(file.wordStates);
+    expect(savedFile()).toMatchObject({ ...file, version: 2 });
+    expect(toast.getState()).toBeNull();
+  },
+);
+
+test('a word that was merged hands on its star and flag', () => {
+  const catalog = createCatalog(bundledCatalog.books, bundledCatalog.lessons, { merged: 'w0001' });
+  const tags = { favorite: true, marked: true };
+  launchOn({ ...version1, wordStates: [stateOf('merged', tags)] }, { catalog });
+  expect(savedFile().wordStates).toEqual([stateOf('w0001', tags)]);
 });
 
 describe('the state of a withdrawn word', () => {
@@ -41,16 +51,16 @@ describe('the state of a withdrawn word', () => {
   test('stays, like all others, if the course is empty', () => {
     const { store } = launchOn(file, { catalog: createCatalog([], []) });
     expect([...store.get('wordStates').values()]).toEqual(file.wordStates);
-    expect(savedFile()).toEqual(file);
+    expect(savedFile().wordStates).toEqual(file.wordStates);
   });
 });
 
 test('words that fail to load are an error, and cost no progress', async () => {
-  const { lexicon, loadLexicon } = launchOn(version1, { fetchLexicon: () => Promise.reject(new Error()) });
-  loadLexicon();
+  const { lexicon } = launchOn(version2, { fetchLexicon: () => Promise.reject(new Error()) });
+  lexicon.loadSoon();
   await jest.runAllTimersAsync();
-  expect(lexicon.getState()).toEqual(new Error('The words could not be loaded.'));
-  expect(savedFile()).toEqual(version1);
+  expect(lexicon.observable.getState()).toEqual(new Error('The words could not be loaded.'));
+  expect(savedFile()).toEqual(version2);
 });
 
 test('a failed save and a broken clip each reach the toast', async () => {

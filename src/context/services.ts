@@ -7,11 +7,14 @@ import { createSpeaker, type Speaker } from '@/audio/speaker';
 import type { Catalog } from '@/course/catalog';
 import type { Lexicon } from '@/course/lexicon';
 import type { Menus } from '@/i18n/en';
-import { withoutWithdrawnWords } from '@/models/word-state';
+import { withoutWithdrawnWords } from '@/models/withdrawn-words';
 import type { Backend } from '@/storage/backend';
 import { openStore, type RecordStore } from '@/storage/store';
 
-export type Notice = keyof Menus['notices'];
+import { deferred, type Deferred } from './deferred';
+
+type Notice = keyof Menus['notices'];
+type ShownNotice = { notice: Notice; undo?: () => void };
 
 /** The parts that differ between a device and a test. */
 export type Parts = {
@@ -25,31 +28,20 @@ export type Services = {
   store: RecordStore;
   speaker: Speaker;
   catalog: Catalog;
-  lexicon: StoreApi<Lexicon | Error | null>;
-  loadLexicon: () => void;
-  /** Boxed, so that the same notice twice in a row is shown twice. */
-  toast: StoreApi<{ notice: Notice } | null>;
-  notify: (notice: Notice) => void;
+  lexicon: Deferred<Lexicon>;
+  toast: StoreApi<ShownNotice | null>;
+  notify: (notice: Notice, undo?: () => void) => void;
 };
 
 export function createServices({ backend, player, catalog, fetchLexicon }: Parts): Services {
-  const toast: Services['toast'] = createStore<{ notice: Notice } | null>(() => null);
-  const notify = (notice: Notice): void => toast.setState({ notice }, true);
-
-  const store = openStore(backend, notify);
-  const wordStates = withoutWithdrawnWords(store.get('wordStates'), catalog.wordIds);
-  if (wordStates !== store.get('wordStates')) {
-    store.set({ wordStates });
-  }
-
-  const lexicon = createStore<Lexicon | Error | null>(() => null);
-  function loadLexicon(): void {
-    fetchLexicon().then(
-      (loaded) => lexicon.setState(loaded, true),
-      (cause: unknown) => lexicon.setState(new Error('The words could not be loaded.', { cause }), true),
-    );
-  }
-
-  const speaker = createSpeaker(player, () => notify('audioUnavailable'));
-  return { store, speaker, catalog, lexicon, loadLexicon, toast, notify };
+  const toast = createStore<ShownNotice | null>(() => null);
+  const notify: Services['notify'] = (notice, undo) => toast.setState({ notice, undo }, true);
+  return {
+    store: openStore(backend, notify, (records) => withoutWithdrawnWords(records, catalog)),
+    speaker: createSpeaker(player, () => notify('audioUnavailable')),
+    catalog,
+    lexicon: deferred('words', fetchLexicon),
+    toast,
+    notify,
+  };
 }

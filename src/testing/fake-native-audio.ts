@@ -1,6 +1,8 @@
 // Stands in for expo-audio. A player reports nothing until a test makes it.
 
-type Status = { isLoaded: boolean; duration: number; didJustFinish: boolean; error: string | null };
+import type { AudioStatus } from 'expo-audio';
+
+type Status = Partial<AudioStatus>;
 
 export const nativePlayers: FakeNativePlayer[] = [];
 
@@ -40,7 +42,15 @@ class FakeNativePlayer {
 
   report(status: Partial<Status>): void {
     for (const listener of this.listeners) {
-      listener({ isLoaded: true, duration: 0, didJustFinish: false, error: null, ...status });
+      listener({
+        isLoaded: true,
+        playing: true,
+        duration: 0,
+        currentTime: 0,
+        didJustFinish: false,
+        error: null,
+        ...status,
+      });
     }
   }
 }

@@ -11,12 +11,16 @@ export type StandInPlayer = Player & {
   finish: () => void;
   /** Makes every later request for these clips fail, as a missing or corrupt file does. */
   fail: (...audioFiles: string[]) => void;
+  /** Makes every clip play again. */
+  mend: () => void;
+  /** Does what a call or unplugged headphones do. */
+  interrupt: () => void;
 };
 
 export function createStandInPlayer(): StandInPlayer {
   const requests: StandInPlayer['requests'] = [];
   const broken = new Set<string>();
-  let current: { audioFile: string; resolve: (end: PlaybackEnd) => void } | undefined;
+  let current: { audioFile?: string; resolve: (end: PlaybackEnd) => void } | undefined;
 
   function endWith(end: PlaybackEnd): void {
     current?.resolve(end);
@@ -35,9 +39,17 @@ export function createStandInPlayer(): StandInPlayer {
         current = { audioFile, resolve };
       });
     },
+    rest: (milliseconds) =>
+      new Promise((resolve) => {
+        endWith('stopped');
+        current = { resolve };
+        setTimeout(() => resolve('finished'), milliseconds);
+      }),
     stop: () => endWith('stopped'),
+    interrupt: () => endWith('interrupted'),
+    mend: () => broken.clear(),
     playing: () => current?.audioFile,
-    finish: () => endWith('finished'),
+    finish: () => current?.audioFile && endWith('finished'),
     fail: (...audioFiles) => audioFiles.forEach((audioFile) => broken.add(audioFile)),
   };
 }
