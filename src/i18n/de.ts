@@ -11,18 +11,28 @@ export const de: Menus = {
   cancel: 'Abbrechen',
   done: 'Fertig',
   next: 'Weiter',
-  previous: 'Vorheriges',
+  previous: 'Voriges Wort',
+  undo: 'Rückgängig',
   loading: 'Wird geladen',
 
   words: (count) => counted(count, 'Wort', 'Wörter'),
   lessons: (count) => counted(count, 'Lektion', 'Lektionen'),
-  questions: (count) => counted(count, 'Frage', 'Fragen'),
   lesson: (number) => `Lektion ${number}`,
   placeOf: (place, size) => `${place} von ${size}`,
   knownOf: (known, total) => `${known} von ${counted(total, 'Wort', 'Wörtern')} gelernt`,
+  shortKnownOf: (known, total) => `${known} von ${total} gelernt`,
+  partOf: (part, count) => `Teil ${part} von ${count}`,
   reviewLesson: 'Wiederholung: keine neuen Wörter',
-  reviewHint:
-    'Diese Lektion wiederholt frühere Wörter. Wähle deren Lektionen unter „Quiz erstellen“, um sie zu üben.',
+  reviewHint: 'Diese Lektion wiederholt frühere Wörter. Ihr Quiz umfasst das Buch bis hierher.',
+
+  today: {
+    start: 'Erste Lektion beginnen',
+    continue: 'Weiterlernen',
+    review: (count) => `${counted(count, 'Wort', 'Wörter')} wiederholen`,
+    courseKnown: 'Du kannst alle Wörter des Kurses.',
+    flagMore: (count, isFirst) =>
+      `Markiere ${isFirst ? '' : 'noch '}${counted(count, 'Wort', 'Wörter')} für ein Quiz.`,
+  },
 
   word: {
     known: 'Gelernt',
@@ -31,9 +41,18 @@ export const de: Menus = {
     listen: 'Anhören',
     slowly: 'Langsam',
     forms: 'Formen',
-    plural: 'Plural',
+    formNames: { plural: 'Plural', present: 'Gegenwart' },
+    shortFormNames: { plural: 'Pl.', present: 'Präs.' },
+    formOf: { plural: 'Plural von', present: 'Gegenwart von' },
+    run: (run, full) => `${run} von ${full} in Folge richtig`,
     taughtIn: 'Eingeführt in',
-    pos: { noun: 'Substantiv', verb: 'Verb', particle: 'Partikel', adjective: 'Adjektiv', phrase: 'Wendung' },
+    pos: {
+      noun: 'Substantiv',
+      verb: 'Verb',
+      particle: 'Funktionswort',
+      adjective: 'Adjektiv',
+      phrase: 'Wendung',
+    },
   },
 
   list: {
@@ -42,14 +61,31 @@ export const de: Menus = {
     hideTranslations: 'Übersetzung aus',
     showTranslations: 'Übersetzung ein',
     tapToReveal: 'Zum Aufdecken tippen',
-    sort: 'Sortierung',
-    orders: { lesson: 'Nach Lektion', date: 'Nach Datum' },
+    sortBy: { lesson: 'Nach Lektion sortieren', date: 'Nach Datum sortieren' },
+    orders: { lesson: 'nach Lektion', date: 'neueste zuerst' },
     remove: 'Aus den schwierigen Wörtern entfernen',
     empty: {
       favorites: 'Noch keine Wörter – tippe bei einem Wort auf den Stern.',
       marked: 'Noch keine Wörter – tippe bei einem Wort auf die Flagge.',
       difficult: 'Noch keine Wörter – was du zweimal falsch beantwortest, erscheint hier.',
     },
+  },
+
+  player: {
+    close: 'Wiedergabe beenden',
+    previous: 'Vorheriges Wort',
+    next: 'Nächstes Wort',
+    slow: 'Langsam',
+    loop: 'Endlos',
+    forms: 'Formen',
+  },
+
+  search: {
+    title: 'Suche',
+    field: 'Arabisch oder Deutsch',
+    clear: 'Eingabe löschen',
+    hint: 'Gib ein Wort ein: auf Arabisch, mit oder ohne Vokalzeichen, in Umschrift oder auf Deutsch.',
+    noMatch: 'Kein Wort des Kurses passt. Versuch es mit weniger Buchstaben.',
   },
 
   sources: {
@@ -75,9 +111,13 @@ export const de: Menus = {
   quiz: {
     title: 'Quiz',
     thisLesson: 'Lektion abfragen',
+    thisPart: 'Teil abfragen',
+    upToLesson: (number) => `Lektionen 1–${number} abfragen`,
+    options: 'Richtung und Anzahl der Fragen',
     marked: 'Markierte Wörter abfragen',
     tooFewWords: 'Mindestens 4 Wörter nötig',
     retry: 'Zweiter Versuch',
+    dontKnow: 'Weiß nicht',
     correct: 'Richtig',
     correctAnswer: 'Richtige Antwort',
     wrong: 'Falsch',
@@ -96,12 +136,21 @@ export const de: Menus = {
     missed: 'Fehler',
     noneMissed: 'Kein Fehler. Gut gemacht!',
     repeatMissed: 'Fehler wiederholen',
-    tagAll: { favorite: 'Alle Fehler favorisieren', marked: 'Alle Fehler markieren' },
+    tagAll: { favorite: 'Alle zu den Favoriten', marked: 'Alle markieren' },
     allTagged: { favorite: 'Alle in den Favoriten', marked: 'Alle markiert' },
-    nowKnown: (count) => `Du kannst jetzt ${count} dieser markierten Wörter.`,
+    nowKnown: 'Neu gelernt',
+    answeredRight: 'Richtig beantwortet',
+    left: (count) => `Noch ${counted(count, 'Wort', 'Wörter')} zu lernen.`,
+    noneLeft: 'Hier hast du alle Wörter gelernt.',
+    nextRound: 'Nächste Runde',
+    nextPart: 'Nächster Teil',
+    nextLesson: 'Nächste Lektion',
+  },
+
+  unmarking: {
+    ready: 'Zweimal in Folge richtig: Die Markierung kann weg',
     unmark: (count) => `${counted(count, 'Markierung', 'Markierungen')} entfernen`,
-    unmarked: (count) => `${counted(count, 'Markierung', 'Markierungen')} entfernt.`,
-    undo: 'Rückgängig',
+    done: (count) => `${counted(count, 'Markierung', 'Markierungen')} entfernt.`,
   },
 
   cards: {
@@ -172,6 +221,13 @@ export const de: Menus = {
       'Speichern fehlgeschlagen. Gib Speicherplatz frei; bei der nächsten Änderung folgt ein neuer Versuch.',
     newerSave:
       'Dein Fortschritt stammt aus einer neueren Version. Aktualisiere die App; bis dahin wird nichts gespeichert.',
+    unreadSave:
+      'Dein Fortschritt ließ sich nicht lesen, deshalb wird nichts gespeichert. Er ist nicht verloren: Starte die App neu.',
+    restoredSave:
+      'Dein gespeicherter Fortschritt war beschädigt, deshalb wurde eine ältere Kopie geöffnet. Die letzten Änderungen fehlen vielleicht.',
+    damagedSave:
+      'Dein gespeicherter Fortschritt war beschädigt und ließ sich nicht öffnen. Die App beginnt von vorn.',
+    removedFromDifficult: 'Aus den schwierigen Wörtern entfernt',
     progressReset: 'Fortschritt zurückgesetzt',
     tagsCleared: 'Favoriten und Markierungen gelöscht',
   },

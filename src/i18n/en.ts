@@ -11,17 +11,27 @@ export const en = {
   done: 'Done',
   next: 'Next',
   previous: 'Previous',
+  undo: 'Undo',
   loading: 'Loading',
 
   words: (count: number): string => counted(count, 'word', 'words'),
   lessons: (count: number): string => counted(count, 'lesson', 'lessons'),
-  questions: (count: number): string => counted(count, 'question', 'questions'),
   lesson: (number: number): string => `Lesson ${number}`,
   placeOf: (place: number, size: number): string => `${place} of ${size}`,
   knownOf: (known: number, total: number): string => `${known} of ${counted(total, 'word', 'words')} known`,
+  shortKnownOf: (known: number, total: number): string => `${known} of ${total} known`,
+  partOf: (part: number, count: number): string => `Part ${part} of ${count}`,
   reviewLesson: 'Review: no new words',
-  reviewHint:
-    'This lesson reviews earlier words. Pick those lessons in the quiz builder to go over them again.',
+  reviewHint: 'This lesson reviews earlier words. Its quiz covers the book so far.',
+
+  today: {
+    start: 'Start the first lesson',
+    continue: 'Continue',
+    review: (count: number): string => `Review ${counted(count, 'word', 'words')}`,
+    courseKnown: 'You know every word of the course.',
+    flagMore: (count: number, isFirst: boolean): string =>
+      isFirst ? `Flag ${count} words to quiz them.` : `Flag ${count} more to quiz them.`,
+  },
 
   word: {
     known: 'Known',
@@ -30,9 +40,12 @@ export const en = {
     listen: 'Listen',
     slowly: 'Slowly',
     forms: 'Forms',
-    plural: 'Plural',
+    formNames: { plural: 'Plural', present: 'Present tense' },
+    shortFormNames: { plural: 'pl.', present: 'pres.' },
+    formOf: { plural: 'plural of', present: 'present of' },
+    run: (run: number, full: number): string => `${run} of ${full} right in a row`,
     taughtIn: 'Taught in',
-    pos: { noun: 'Noun', verb: 'Verb', particle: 'Particle', adjective: 'Adjective', phrase: 'Phrase' },
+    pos: { noun: 'Noun', verb: 'Verb', particle: 'Function word', adjective: 'Adjective', phrase: 'Phrase' },
   },
 
   list: {
@@ -41,14 +54,31 @@ export const en = {
     hideTranslations: 'Hide translations',
     showTranslations: 'Show translations',
     tapToReveal: 'Tap to reveal',
-    sort: 'Sort',
-    orders: { lesson: 'By lesson', date: 'By date added' },
+    sortBy: { lesson: 'Sort by lesson', date: 'Sort by date added' },
+    orders: { lesson: 'by lesson', date: 'by date added' },
     remove: 'Remove from difficult words',
     empty: {
       favorites: 'No words yet — tap the star on any word.',
       marked: 'No words yet — tap the flag on any word.',
       difficult: 'No words yet — words you miss twice appear here.',
     },
+  },
+
+  player: {
+    close: 'Close player',
+    previous: 'Previous word',
+    next: 'Next word',
+    slow: 'Slow',
+    loop: 'Loop',
+    forms: 'Forms',
+  },
+
+  search: {
+    title: 'Search',
+    field: 'Arabic or English',
+    clear: 'Clear search',
+    hint: 'Type a word in Arabic, with or without vowels, in transliteration or in English.',
+    noMatch: 'No word of the course matches. Try fewer letters.',
   },
 
   sources: {
@@ -74,9 +104,13 @@ export const en = {
   quiz: {
     title: 'Quiz',
     thisLesson: 'Quiz this lesson',
+    thisPart: 'Quiz this part',
+    upToLesson: (number: number): string => `Quiz lessons 1–${number}`,
+    options: 'Direction and number of questions',
     marked: 'Quiz marked words',
     tooFewWords: 'Need at least 4 words',
     retry: 'Retry',
+    dontKnow: 'I don’t know',
     correct: 'Correct',
     correctAnswer: 'Correct answer',
     wrong: 'Wrong',
@@ -97,10 +131,19 @@ export const en = {
     repeatMissed: 'Repeat missed',
     tagAll: { favorite: 'Star all missed', marked: 'Mark all missed' },
     allTagged: { favorite: 'All starred', marked: 'All marked' },
-    nowKnown: (count: number): string => `You now know ${count} of these marked words.`,
+    nowKnown: 'Now known',
+    answeredRight: 'Answered correctly',
+    left: (count: number): string => `${counted(count, 'word', 'words')} left to learn.`,
+    noneLeft: 'No words left to learn here.',
+    nextRound: 'Next round',
+    nextPart: 'Next part',
+    nextLesson: 'Next lesson',
+  },
+
+  unmarking: {
+    ready: 'Right twice in a row: ready to unmark',
     unmark: (count: number): string => (count === 1 ? 'Unmark this word' : `Unmark these ${count}`),
-    unmarked: (count: number): string => `${counted(count, 'word', 'words')} unmarked.`,
-    undo: 'Undo',
+    done: (count: number): string => `${counted(count, 'word', 'words')} unmarked.`,
   },
 
   cards: {
@@ -169,6 +212,12 @@ export const en = {
     audioUnavailable: 'Audio unavailable',
     saveFailed: 'Could not save. Free up some storage; the app tries again with your next change.',
     newerSave: 'Your progress was saved by a newer version. Update the app; until then nothing is saved.',
+    unreadSave:
+      'Your progress could not be read, so nothing is being saved. It is not lost: restart the app.',
+    restoredSave:
+      'Your saved progress was damaged, so an earlier copy was opened. Your latest changes may be missing.',
+    damagedSave: 'Your saved progress was damaged and could not be opened. The app is starting fresh.',
+    removedFromDifficult: 'Removed from difficult words',
     progressReset: 'Progress reset',
     tagsCleared: 'Favorites and marks cleared',
   },

@@ -12,17 +12,27 @@ export const fr: Menus = {
   done: 'Terminé',
   next: 'Suivant',
   previous: 'Précédent',
+  undo: 'Annuler',
   loading: 'Chargement',
 
   words: (count) => `${count} ${frenchForm(count, 'mot', 'mots')}`,
   lessons: (count) => `${count} ${frenchForm(count, 'leçon', 'leçons')}`,
-  questions: (count) => `${count} ${frenchForm(count, 'question', 'questions')}`,
   lesson: (number) => `Leçon ${number}`,
   placeOf: (place, size) => `${place} sur ${size}`,
   knownOf: (known, total) => `${known} ${frenchForm(known, 'mot acquis', 'mots acquis')} sur ${total}`,
+  shortKnownOf: (known, total) => `${known} acquis sur ${total}`,
+  partOf: (part, count) => `Partie ${part} sur ${count}`,
   reviewLesson: 'Révision\u00a0: aucun mot nouveau',
-  reviewHint:
-    'Cette leçon reprend des mots déjà vus. Choisissez leurs leçons dans «\u00a0Créer un quiz\u00a0» pour les travailler.',
+  reviewHint: 'Cette leçon reprend des mots déjà vus. Son quiz porte sur le livre jusqu’ici.',
+
+  today: {
+    start: 'Commencer la première leçon',
+    continue: 'Continuer',
+    review: (count) => `Réviser ${count} ${frenchForm(count, 'mot', 'mots')}`,
+    courseKnown: 'Vous connaissez tous les mots du cours.',
+    flagMore: (count, isFirst) =>
+      `Marquez ${isFirst ? '' : 'encore '}${count} ${frenchForm(count, 'mot', 'mots')} pour un quiz.`,
+  },
 
   word: {
     known: 'Acquis',
@@ -31,9 +41,12 @@ export const fr: Menus = {
     listen: 'Écouter',
     slowly: 'Lentement',
     forms: 'Formes',
-    plural: 'Pluriel',
+    formNames: { plural: 'Pluriel', present: 'Présent' },
+    shortFormNames: { plural: 'plur.', present: 'prés.' },
+    formOf: { plural: 'pluriel de', present: 'présent de' },
+    run: (run, full) => `Bonnes réponses de suite\u00a0: ${run} sur ${full}`,
     taughtIn: 'Vu dans',
-    pos: { noun: 'Nom', verb: 'Verbe', particle: 'Particule', adjective: 'Adjectif', phrase: 'Expression' },
+    pos: { noun: 'Nom', verb: 'Verbe', particle: 'Mot-outil', adjective: 'Adjectif', phrase: 'Expression' },
   },
 
   list: {
@@ -42,14 +55,31 @@ export const fr: Menus = {
     hideTranslations: 'Sans traduction',
     showTranslations: 'Avec traduction',
     tapToReveal: 'Touchez pour voir',
-    sort: 'Tri',
-    orders: { lesson: 'Par leçon', date: 'Par date d’ajout' },
+    sortBy: { lesson: 'Trier par leçon', date: 'Trier par date d’ajout' },
+    orders: { lesson: 'par leçon', date: 'par date d’ajout' },
     remove: 'Retirer des mots difficiles',
     empty: {
       favorites: 'Aucun mot pour l’instant — touchez l’étoile d’un mot.',
       marked: 'Aucun mot pour l’instant — touchez le drapeau d’un mot.',
       difficult: 'Aucun mot pour l’instant — un mot apparaît ici après deux erreurs.',
     },
+  },
+
+  player: {
+    close: 'Fermer le lecteur',
+    previous: 'Mot précédent',
+    next: 'Mot suivant',
+    slow: 'Lent',
+    loop: 'Boucle',
+    forms: 'Formes',
+  },
+
+  search: {
+    title: 'Recherche',
+    field: 'Arabe ou français',
+    clear: 'Effacer la recherche',
+    hint: 'Saisissez un mot en arabe, avec ou sans voyelles, en translittération ou en français.',
+    noMatch: 'Aucun mot du cours ne correspond. Essayez avec moins de lettres.',
   },
 
   sources: { lessons: 'Leçons', marked: 'Mots marqués', favorites: 'Favoris', difficult: 'Mots difficiles' },
@@ -70,9 +100,13 @@ export const fr: Menus = {
   quiz: {
     title: 'Quiz',
     thisLesson: 'Quiz de la leçon',
+    thisPart: 'Quiz de la partie',
+    upToLesson: (number) => `Quiz des leçons 1 à ${number}`,
+    options: 'Sens et nombre de questions',
     marked: 'Quiz des mots marqués',
     tooFewWords: 'Il faut au moins 4 mots',
     retry: 'Second essai',
+    dontKnow: 'Je ne sais pas',
     correct: 'Correct',
     correctAnswer: 'Bonne réponse',
     wrong: 'Faux',
@@ -82,7 +116,7 @@ export const fr: Menus = {
     pauseTitle: 'Quiz en pause',
     resume: 'Reprendre',
     exitDiscards:
-      'Si vous quittez, les réponses de ce quiz seront effacées. Les étoiles et les drapeaux restent.',
+      'Si vous quittez, les réponses de ce quiz seront effacées. Les étoiles et les drapeaux sont conservés.',
     exitKeeps: 'Vous avez répondu à toutes les questions. Si vous quittez, vous verrez votre résultat.',
   },
 
@@ -94,10 +128,19 @@ export const fr: Menus = {
     repeatMissed: 'Revoir les erreurs',
     tagAll: { favorite: 'Ajouter les erreurs aux favoris', marked: 'Marquer toutes les erreurs' },
     allTagged: { favorite: 'Tous en favoris', marked: 'Tous marqués' },
-    nowKnown: (count) => `Vous connaissez maintenant ${count} de ces mots marqués.`,
+    nowKnown: 'Désormais acquis',
+    answeredRight: 'Bonnes réponses',
+    left: (count) => `Encore ${count} ${frenchForm(count, 'mot', 'mots')} à apprendre.`,
+    noneLeft: 'Plus aucun mot à apprendre ici.',
+    nextRound: 'Série suivante',
+    nextPart: 'Partie suivante',
+    nextLesson: 'Leçon suivante',
+  },
+
+  unmarking: {
+    ready: 'Deux bonnes réponses de suite\u00a0: la marque peut être retirée',
     unmark: (count) => `Retirer ${count} ${frenchForm(count, 'marque', 'marques')}`,
-    unmarked: (count) => `${count} ${frenchForm(count, 'marque retirée', 'marques retirées')}.`,
-    undo: 'Annuler',
+    done: (count) => `${count} ${frenchForm(count, 'marque retirée', 'marques retirées')}.`,
   },
 
   cards: {
@@ -142,9 +185,10 @@ export const fr: Menus = {
     data: 'Vos données',
     resetProgress: 'Réinitialiser la progression',
     resetProgressWarning:
-      'Les mots acquis, les mots difficiles et l’historique des quiz seront effacés. Les favoris et les marques restent.',
+      'Les mots acquis, les mots difficiles et l’historique des quiz seront effacés. Les favoris et les marques sont conservés.',
     clearTags: 'Effacer les favoris et les marques',
-    clearTagsWarning: 'Toutes les étoiles et tous les drapeaux seront retirés. Votre progression reste.',
+    clearTagsWarning:
+      'Toutes les étoiles et tous les drapeaux seront retirés. Votre progression est conservée.',
     about: 'À propos',
   },
 
@@ -168,6 +212,13 @@ export const fr: Menus = {
       'Enregistrement impossible. Libérez de l’espace\u00a0; un nouvel essai aura lieu au prochain changement.',
     newerSave:
       'Votre progression vient d’une version plus récente. Mettez l’application à jour\u00a0; d’ici là, rien n’est enregistré.',
+    unreadSave:
+      'Votre progression n’a pas pu être lue, et rien n’est enregistré. Elle n’est pas perdue\u00a0: relancez l’application.',
+    restoredSave:
+      'Votre sauvegarde était endommagée\u00a0: une copie antérieure a été ouverte. Vos derniers changements peuvent manquer.',
+    damagedSave:
+      'Votre sauvegarde était endommagée et n’a pas pu être ouverte. L’application repart de zéro.',
+    removedFromDifficult: 'Retiré des mots difficiles',
     progressReset: 'Progression réinitialisée',
     tagsCleared: 'Favoris et marques effacés',
   },

@@ -11,17 +11,26 @@ export const id: Menus = {
   done: 'Selesai',
   next: 'Berikutnya',
   previous: 'Sebelumnya',
+  undo: 'Urungkan',
   loading: 'Memuat',
 
   words: (count) => `${count} kata`,
   lessons: (count) => `${count} pelajaran`,
-  questions: (count) => `${count} soal`,
   lesson: (number) => `Pelajaran ${number}`,
   placeOf: (place, size) => `${place} dari ${size}`,
   knownOf: (known, total) => `${known} dari ${total} kata dikuasai`,
+  shortKnownOf: (known, total) => `${known} dari ${total} dikuasai`,
+  partOf: (part, count) => `Bagian ${part} dari ${count}`,
   reviewLesson: 'Pengulangan: tidak ada kata baru',
-  reviewHint:
-    'Pelajaran ini mengulang kata-kata sebelumnya. Pilih pelajarannya di “Buat kuis” untuk berlatih.',
+  reviewHint: 'Pelajaran ini mengulang kata-kata sebelumnya. Kuisnya mencakup isi buku sampai di sini.',
+
+  today: {
+    start: 'Mulai pelajaran pertama',
+    continue: 'Lanjutkan',
+    review: (count) => `Ulangi ${count} kata`,
+    courseKnown: 'Anda sudah menguasai semua kata.',
+    flagMore: (count, isFirst) => `Tandai ${count} kata ${isFirst ? '' : 'lagi '}untuk memulai kuis.`,
+  },
 
   word: {
     known: 'Dikuasai',
@@ -30,7 +39,10 @@ export const id: Menus = {
     listen: 'Dengarkan',
     slowly: 'Perlahan',
     forms: 'Bentuk',
-    plural: 'Jamak',
+    formNames: { plural: 'Jamak', present: 'Kala kini (mudhari)' },
+    shortFormNames: { plural: 'jmk.', present: 'mud.' },
+    formOf: { plural: 'jamak dari', present: 'mudhari dari' },
+    run: (run, full) => `${run} dari ${full} benar berturut-turut`,
     taughtIn: 'Diajarkan di',
     pos: {
       noun: 'Kata benda',
@@ -47,14 +59,31 @@ export const id: Menus = {
     hideTranslations: 'Sembunyikan arti',
     showTranslations: 'Tampilkan arti',
     tapToReveal: 'Ketuk untuk melihat',
-    sort: 'Urutan',
-    orders: { lesson: 'Urut pelajaran', date: 'Urut tanggal' },
+    sortBy: { lesson: 'Urutkan menurut pelajaran', date: 'Urutkan menurut tanggal ditambahkan' },
+    orders: { lesson: 'menurut pelajaran', date: 'terbaru dahulu' },
     remove: 'Hapus dari kata sulit',
     empty: {
       favorites: 'Belum ada kata — ketuk bintang pada kata mana pun.',
       marked: 'Belum ada kata — ketuk bendera pada kata mana pun.',
       difficult: 'Belum ada kata — kata yang dua kali salah dijawab muncul di sini.',
     },
+  },
+
+  player: {
+    close: 'Tutup pemutar',
+    previous: 'Kata sebelumnya',
+    next: 'Kata berikutnya',
+    slow: 'Pelan',
+    loop: 'Ulang',
+    forms: 'Bentuk',
+  },
+
+  search: {
+    title: 'Cari',
+    field: 'Arab atau Indonesia',
+    clear: 'Hapus pencarian',
+    hint: 'Ketik kata dalam bahasa Arab, dengan atau tanpa harakat, dalam transliterasi, atau dalam bahasa Indonesia.',
+    noMatch: 'Tidak ada kata yang cocok. Coba kurangi hurufnya.',
   },
 
   sources: {
@@ -80,9 +109,13 @@ export const id: Menus = {
   quiz: {
     title: 'Kuis',
     thisLesson: 'Kuis pelajaran ini',
+    thisPart: 'Kuis bagian ini',
+    upToLesson: (number) => `Kuis pelajaran 1–${number}`,
+    options: 'Arah dan jumlah soal',
     marked: 'Kuis kata yang ditandai',
     tooFewWords: 'Perlu minimal 4 kata',
     retry: 'Percobaan kedua',
+    dontKnow: 'Tidak tahu',
     correct: 'Benar',
     correctAnswer: 'Jawaban benar',
     wrong: 'Salah',
@@ -103,10 +136,19 @@ export const id: Menus = {
     repeatMissed: 'Ulangi yang salah',
     tagAll: { favorite: 'Favoritkan semua yang salah', marked: 'Tandai semua yang salah' },
     allTagged: { favorite: 'Semua sudah difavoritkan', marked: 'Semua sudah ditandai' },
-    nowKnown: (count) => `Anda kini menguasai ${count} dari kata yang ditandai ini.`,
+    nowKnown: 'Baru dikuasai',
+    answeredRight: 'Dijawab dengan benar',
+    left: (count) => `Tinggal ${count} kata untuk dipelajari.`,
+    noneLeft: 'Semua kata di sini sudah dikuasai.',
+    nextRound: 'Babak berikutnya',
+    nextPart: 'Bagian berikutnya',
+    nextLesson: 'Pelajaran berikutnya',
+  },
+
+  unmarking: {
+    ready: 'Benar dua kali berturut-turut: tanda bisa dihapus',
     unmark: (count) => `Hapus tanda pada ${count} kata`,
-    unmarked: (count) => `Tanda pada ${count} kata dihapus.`,
-    undo: 'Urungkan',
+    done: (count) => `Tanda pada ${count} kata dihapus.`,
   },
 
   cards: {
@@ -176,6 +218,12 @@ export const id: Menus = {
       'Gagal menyimpan. Kosongkan sebagian ruang penyimpanan; aplikasi mencoba lagi pada perubahan berikutnya.',
     newerSave:
       'Kemajuan Anda disimpan oleh versi yang lebih baru. Perbarui aplikasi; sampai saat itu tidak ada yang disimpan.',
+    unreadSave:
+      'Kemajuan Anda tidak dapat dibaca, jadi tidak ada yang disimpan. Datanya tidak hilang: buka ulang aplikasi.',
+    restoredSave:
+      'Data kemajuan Anda rusak, jadi salinan sebelumnya yang dibuka. Perubahan terakhir mungkin hilang.',
+    damagedSave: 'Data kemajuan Anda rusak dan tidak dapat dibuka. Aplikasi dimulai dari awal.',
+    removedFromDifficult: 'Dihapus dari kata sulit',
     progressReset: 'Kemajuan diatur ulang',
     tagsCleared: 'Favorit dan tanda dihapus',
   },

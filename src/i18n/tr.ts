@@ -11,17 +11,26 @@ export const tr: Menus = {
   done: 'Bitti',
   next: 'Sonraki',
   previous: 'Önceki',
+  undo: 'Geri al',
   loading: 'Yükleniyor',
 
   words: (count) => `${count} kelime`,
   lessons: (count) => `${count} ders`,
-  questions: (count) => `${count} soru`,
   lesson: (number) => `${number}. Ders`,
   placeOf: (place, size) => `${place} / ${size}`,
   knownOf: (known, total) => `${known} / ${total} kelime öğrenildi`,
+  shortKnownOf: (known, total) => `${known} / ${total} öğrenildi`,
+  partOf: (part, count) => `Bölüm ${part} / ${count}`,
   reviewLesson: 'Tekrar: yeni kelime yok',
-  reviewHint:
-    'Bu ders önceki kelimeleri tekrar eder. Çalışmak için “Test oluştur” bölümünden o dersleri seç.',
+  reviewHint: 'Bu ders önceki kelimeleri tekrar eder. Testi, kitabın buraya kadarki kısmını kapsar.',
+
+  today: {
+    start: 'İlk derse başla',
+    continue: 'Devam et',
+    review: (count) => `${count} kelimeyi tekrarla`,
+    courseKnown: 'Kurstaki bütün kelimeleri biliyorsun.',
+    flagMore: (count, isFirst) => `Test için ${count} kelime ${isFirst ? '' : 'daha '}işaretle.`,
+  },
 
   word: {
     known: 'Öğrenildi',
@@ -30,9 +39,12 @@ export const tr: Menus = {
     listen: 'Dinle',
     slowly: 'Yavaş',
     forms: 'Biçimler',
-    plural: 'Çoğul',
+    formNames: { plural: 'Çoğul', present: 'Şimdiki zaman (muzari)' },
+    shortFormNames: { plural: 'ç.', present: 'muz.' },
+    formOf: { plural: 'tekili', present: 'mazisi' },
+    run: (run, full) => `Üst üste doğru: ${run} / ${full}`,
     taughtIn: 'Geçtiği ders',
-    pos: { noun: 'İsim', verb: 'Fiil', particle: 'Edat', adjective: 'Sıfat', phrase: 'İfade' },
+    pos: { noun: 'İsim', verb: 'Fiil', particle: 'İşlevsel kelime', adjective: 'Sıfat', phrase: 'İfade' },
   },
 
   list: {
@@ -41,14 +53,31 @@ export const tr: Menus = {
     hideTranslations: 'Çevirileri gizle',
     showTranslations: 'Çevirileri göster',
     tapToReveal: 'Görmek için dokun',
-    sort: 'Sıralama',
-    orders: { lesson: 'Derse göre', date: 'Eklenme tarihine göre' },
+    sortBy: { lesson: 'Derse göre sırala', date: 'Eklenme tarihine göre sırala' },
+    orders: { lesson: 'derse göre', date: 'eklenme tarihine göre' },
     remove: 'Zor kelimelerden çıkar',
     empty: {
       favorites: 'Henüz kelime yok — bir kelimenin yıldızına dokun.',
       marked: 'Henüz kelime yok — bir kelimenin bayrağına dokun.',
       difficult: 'Henüz kelime yok — iki kez bilemediğin kelimeler burada görünür.',
     },
+  },
+
+  player: {
+    close: 'Oynatıcıyı kapat',
+    previous: 'Önceki kelime',
+    next: 'Sonraki kelime',
+    slow: 'Yavaş',
+    loop: 'Döngü',
+    forms: 'Biçimler',
+  },
+
+  search: {
+    title: 'Ara',
+    field: 'Arapça veya Türkçe',
+    clear: 'Aramayı temizle',
+    hint: 'Bir kelimenin Arapçasını (harekeli veya harekesiz), okunuşunu ya da Türkçesini yaz.',
+    noMatch: 'Kursta eşleşen kelime yok. Daha az harfle dene.',
   },
 
   sources: {
@@ -74,9 +103,13 @@ export const tr: Menus = {
   quiz: {
     title: 'Test',
     thisLesson: 'Dersin testini çöz',
+    thisPart: 'Bölümün testini çöz',
+    upToLesson: (number) => `1–${number}. derslerin testini çöz`,
+    options: 'Yön ve soru sayısı',
     marked: 'İşaretli kelimelerle test çöz',
     tooFewWords: 'En az 4 kelime gerekli',
     retry: 'İkinci deneme',
+    dontKnow: 'Bilmiyorum',
     correct: 'Doğru',
     correctAnswer: 'Doğru cevap',
     wrong: 'Yanlış',
@@ -97,10 +130,19 @@ export const tr: Menus = {
     repeatMissed: 'Yanlışları tekrarla',
     tagAll: { favorite: 'Tüm yanlışları favorilere ekle', marked: 'Tüm yanlışları işaretle' },
     allTagged: { favorite: 'Tümü favorilerde', marked: 'Tümü işaretli' },
-    nowKnown: (count) => `Bu işaretli kelimelerden ${count} tanesini artık biliyorsun.`,
+    nowKnown: 'Yeni öğrenilenler',
+    answeredRight: 'Doğru cevaplananlar',
+    left: (count) => `Öğrenilecek ${count} kelime kaldı.`,
+    noneLeft: 'Burada öğrenilecek kelime kalmadı.',
+    nextRound: 'Sonraki tur',
+    nextPart: 'Sonraki bölüm',
+    nextLesson: 'Sonraki ders',
+  },
+
+  unmarking: {
+    ready: 'Üst üste iki kez doğru: işareti kaldırabilirsin',
     unmark: (count) => `${count} kelimenin işaretini kaldır`,
-    unmarked: (count) => `${count} kelimenin işareti kaldırıldı.`,
-    undo: 'Geri al',
+    done: (count) => `${count} kelimenin işareti kaldırıldı.`,
   },
 
   cards: {
@@ -170,6 +212,12 @@ export const tr: Menus = {
     saveFailed: 'Kaydedilemedi. Depolamada yer aç; bir sonraki değişiklikte yeniden denenecek.',
     newerSave:
       'İlerlemen daha yeni bir sürümle kaydedilmiş. Uygulamayı güncelle; o zamana kadar hiçbir şey kaydedilmez.',
+    unreadSave:
+      'İlerlemen okunamadı, bu yüzden hiçbir şey kaydedilmiyor. Kaybolmadı: uygulamayı yeniden başlat.',
+    restoredSave:
+      'Kayıtlı ilerlemen bozulduğu için önceki bir kopya açıldı. Son değişikliklerin eksik olabilir.',
+    damagedSave: 'Kayıtlı ilerlemen bozulmuş ve açılamadı. Uygulama baştan başlıyor.',
+    removedFromDifficult: 'Zor kelimelerden çıkarıldı',
     progressReset: 'İlerleme sıfırlandı',
     tagsCleared: 'Favoriler ve işaretler temizlendi',
   },
