@@ -7,6 +7,7 @@
 @theme {
   --spacing: 4px;
   --radius-card: 10px;
+  --radius-chip: 24px;
   --container-page: 640px;
 }
 

@@ -5,6 +5,7 @@ import { PALETTES } from './colors';
 const TEXT_ON_GROUND = {
   page: ['ink', 'soft', 'brand', 'good', 'bad'],
   surface: ['ink', 'soft', 'brand', 'good', 'bad'],
+  brandwash: ['ink', 'soft', 'brand', 'good'],
   goodwash: ['ink', 'good'],
   badwash: ['ink', 'bad'],
   line: ['ink'],

@@ -7,14 +7,14 @@ import { StyleSheet, type TextStyle } from 'react-native';
 export const ARABIC_FONT = 'NotoNaskhArabic';
 
 const TEXT_SIZES = { caption: 13, body: 15, note: 15, title: 17, bar: 17, heading: 24, figure: 34 };
-const ARABIC_SIZES = { note: 18, inline: 20, row: 28, phrase: 36, hero: 54 };
+const ARABIC_SIZES = { note: 18, inline: 20, line: 24, choice: 28, row: 34, phrase: 40, hero: 64 };
 
 export type TextSize = keyof typeof TEXT_SIZES;
 export type ArabicSize = keyof typeof ARABIC_SIZES;
 
 // Enlarged further, the longest words would break in the middle on a small phone.
 const MAX_TEXT_PX = 36;
-const MAX_ARABIC_PX = 54;
+const MAX_ARABIC_PX = 48;
 // A title bar does not scroll away, so it has to leave room for the screen.
 const MAX_BAR_PX = 24;
 
@@ -34,7 +34,7 @@ export const typographyAt = memoize((scale: number): Typography => {
     ...(name === 'note' ? { lineHeight: noteLine } : {}),
   }));
   const arabic = mapValues(ARABIC_SIZES, (size, name): TextStyle => {
-    const fontSize = Math.min(size * scale, MAX_ARABIC_PX);
+    const fontSize = Math.min(size * scale, Math.max(size, MAX_ARABIC_PX));
     const lineHeight = name === 'note' ? noteLine : Math.ceil(fontSize * ARABIC_LINE_HEIGHT);
     return { fontFamily: ARABIC_FONT, fontSize, lineHeight, writingDirection: 'rtl' };
   });

@@ -78,6 +78,8 @@ export async function renderApp(launch: Launch = {}) {
   const services = createServices({ backend, player, catalog, fetchLexicon: async () => lexicon, ...parts });
   render(<App services={services} />);
   await settle();
+  // The launch's own write only keeps the copy.
+  write.mockClear();
   return { files, write, player, saved: () => decodeRecords(files.get(MAIN_FILE)) };
 }
 

@@ -1,9 +1,12 @@
 // Makes Jest resemble a phone: real class styles, stand-ins for native modules, and no console output allowed.
 
 import { cleanup } from '@testing-library/react-native';
+import pick from 'lodash/pick';
 
 jest.mock('expo-localization', () => ({ getLocales: jest.fn() }));
 jest.mock('expo-system-ui', () => ({ setBackgroundColorAsync: async () => {} }));
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
+jest.mock('expo-navigation-bar', () => ({ NavigationBar: 'NavigationBar' }));
 jest.mock('expo-font', () => ({ isLoaded: () => true }));
 jest.mock(
   'react-native-safe-area-context',
@@ -28,10 +31,15 @@ jest.mock('react-native/Libraries/Utilities/NativeAppearance', () => {
 
 // As Metro does, hand out the components that understand className. They load first, to wrap the real ones.
 const reactNative = jest.requireActual('react-native');
-const { ActivityIndicator, Pressable, ScrollView, Text, View } = jest.requireActual(
-  'react-native-css/components',
-);
-const styled = { ActivityIndicator, Pressable, ScrollView, Text, View };
+const styled = pick(jest.requireActual('react-native-css/components'), [
+  'ActivityIndicator',
+  'KeyboardAvoidingView',
+  'Pressable',
+  'ScrollView',
+  'Text',
+  'TextInput',
+  'View',
+]);
 jest.doMock(
   'react-native',
   () => new Proxy(reactNative, { get: (real, name) => styled[name] ?? real[name] }),

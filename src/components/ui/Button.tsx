@@ -9,34 +9,26 @@ import type { IconName } from './icon-names';
 import { Label, type Tone } from './Label';
 import { Tappable, type TappableProps } from './Tappable';
 
-const FRAME = 'min-h-12 rounded-card border p-2';
-
-const LOOKS = {
-  filled: { box: `${FRAME} border-fill bg-fill`, tone: 'onfill' },
-  outlined: { box: `${FRAME} border-brand`, tone: 'brand' },
-  plain: { box: '', tone: 'brand' },
-  disabled: { box: `${FRAME} border-line bg-surface`, tone: 'soft' },
+export const BUTTON_LOOKS = {
+  filled: { box: 'rounded-card border border-fill bg-fill', tone: 'onfill' },
+  outlined: { box: 'rounded-card border border-brand', tone: 'brand' },
+  disabled: { box: 'rounded-card border border-line', tone: 'soft' },
 } satisfies Record<string, { box: string; tone: Tone }>;
 
 type ButtonProps = TappableProps & {
   label: string;
-  look?: Exclude<keyof typeof LOOKS, 'disabled'>;
+  look?: 'filled' | 'outlined';
   icon?: IconName;
   iconColor?: ColorRole;
 };
 
-export function Button({
-  label,
-  look = 'outlined',
-  icon,
-  iconColor,
-  ...tappable
-}: ButtonProps): ReactElement {
-  const { box, tone } = LOOKS[tappable.disabled ? 'disabled' : look];
+export function Button(props: ButtonProps): ReactElement {
+  const { label, look = 'outlined', icon, iconColor, className = 'grow', ...tappable } = props;
+  const { box, tone } = BUTTON_LOOKS[tappable.disabled ? 'disabled' : look];
   return (
     <Tappable
       meaning={label}
-      className={`max-w-full grow flex-row items-center justify-center gap-1.5 ${box}`}
+      className={`min-h-12 max-w-full flex-row items-center justify-center gap-1.5 px-2.5 py-1 ${box} ${className}`}
       {...tappable}
     >
       {icon ? <Icon name={icon} color={iconColor ?? tone} size={20} /> : null}

@@ -8,7 +8,7 @@ import { useIsCramped } from '@/hooks/use-is-cramped';
 export function Columns({ children, ...view }: PropsWithChildren<ViewProps>): ReactElement {
   const isCramped = useIsCramped();
   return (
-    <View className={isCramped ? 'gap-2.5' : 'flex-row gap-2.5'} {...view}>
+    <View className={isCramped ? 'gap-2' : 'flex-row gap-2'} {...view}>
       {Children.map(children, (child) =>
         child ? <View className={isCramped ? '' : 'flex-1'}>{child}</View> : null,
       )}

@@ -4,5 +4,5 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 
 export function Footer({ children }: PropsWithChildren): ReactElement {
-  return <View className="gap-2 px-4 pb-4 pt-2">{children}</View>;
+  return <View className="gap-2 border-t border-line px-4 py-2">{children}</View>;
 }

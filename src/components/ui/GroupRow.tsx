@@ -12,7 +12,7 @@ import { Tappable, type TappableProps } from './Tappable';
 
 type GroupRowProps = TappableProps & {
   label: ReactNode;
-  value?: string;
+  value?: string | ReactElement;
   kind: 'link' | 'destructive' | 'radio' | 'checkbox';
   checked?: Checked;
 };
@@ -40,19 +40,21 @@ export function GroupRow({
     <Tappable
       role={isSelectable ? kind : 'button'}
       aria-checked={isSelectable ? checked : undefined}
-      className={`min-h-12 flex-row items-center gap-3 px-3.5 py-3 ${className}`}
+      className={`min-h-12 flex-row items-center gap-3 px-3.5 py-1 ${className}`}
       {...tappable}
     >
       {isSelectable ? <Icon name={selectionIcon(kind, checked)} color={checked ? 'brand' : 'soft'} /> : null}
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
-        <Label tone={kind === 'destructive' ? 'bad' : 'ink'} className="shrink">
+        <Label tone={kind === 'destructive' ? 'bad' : 'ink'} className="shrink py-1">
           {label}
         </Label>
-        {value ? (
-          <Label size="caption" tone="soft" className="shrink">
+        {typeof value === 'string' ? (
+          <Label size="caption" tone="soft" className="shrink py-1">
             {value}
           </Label>
-        ) : null}
+        ) : (
+          value
+        )}
       </View>
       {kind === 'link' ? <Icon name="forward" color="soft" size={20} /> : null}
     </Tappable>

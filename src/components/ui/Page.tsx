@@ -1,11 +1,12 @@
-// The scrolling body of a screen.
+// The scrolling body of a screen. A child with `grow` takes its spare height.
 
 import type { ComponentPropsWithRef, ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 
-// Not classes, as a virtualized list places its rows by these figures.
-export const PAGE_SPACING = { gap: 10, padding: 16 };
+import { PAGE_SPACING } from '@/styles/spacing';
+
+const CONTENT = { ...PAGE_SPACING, flexGrow: 1 };
 
 export function Page(scrollView: ComponentPropsWithRef<typeof ScrollView>): ReactElement {
-  return <ScrollView className="flex-1" contentContainerStyle={PAGE_SPACING} {...scrollView} />;
+  return <ScrollView className="flex-1" contentContainerStyle={CONTENT} {...scrollView} />;
 }

@@ -3,14 +3,16 @@
 import { Children, type ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 
+import { Card } from './Card';
+
 export function RowGroup({ children, ...view }: ViewProps): ReactElement {
   return (
-    <View className="overflow-hidden rounded-card bg-surface" {...view}>
+    <Card {...view}>
       {Children.toArray(children).map((row, index) => (
         <View key={index} className={index === 0 ? '' : 'border-t border-line'}>
           {row}
         </View>
       ))}
-    </View>
+    </Card>
   );
 }

@@ -1,16 +1,28 @@
-// A caption over a part of a screen.
+// A caption over a part of a screen, with that part's own actions beside it.
 
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Label } from './Label';
 
-export function Section({ caption, children }: PropsWithChildren<{ caption: string }>): ReactElement {
+type SectionProps = PropsWithChildren<{ caption: string; actions?: ReactNode; testID?: string }>;
+
+export function Section({ caption, actions, testID, children }: SectionProps): ReactElement {
+  const heading = (
+    <Label role="heading" size="caption" tone="soft" className="shrink grow px-1 font-semibold">
+      {caption}
+    </Label>
+  );
   return (
-    <View className="gap-2.5 pt-1.5">
-      <Label role="heading" size="caption" tone="soft" className="px-1 font-semibold">
-        {caption}
-      </Label>
+    <View testID={testID} className={actions ? 'gap-2' : 'gap-2 pt-2'}>
+      {actions ? (
+        <View className="flex-row flex-wrap items-center justify-end gap-x-2">
+          {heading}
+          {actions}
+        </View>
+      ) : (
+        heading
+      )}
       {children}
     </View>
   );
