@@ -8,38 +8,42 @@ import { useIsCramped } from '@/hooks/use-is-cramped';
 import { useKnownCount } from '@/hooks/use-records';
 import { percent } from '@/models/progress';
 
+import { Icon } from './ui/Icon';
 import { Label } from './ui/Label';
 import { ProgressBar } from './ui/ProgressBar';
 
-type ProgressSummaryProps = { title: ReactNode; wordIds: readonly string[]; detail?: string };
+type ProgressSummaryProps = {
+  title: ReactNode;
+  wordIds: readonly string[];
+  detail?: string;
+  className?: string;
+};
 
-export function ProgressSummary({ title, wordIds, detail }: ProgressSummaryProps): ReactElement {
+export function ProgressSummary({ title, wordIds, detail, className }: ProgressSummaryProps): ReactElement {
   const menus = useMenus();
   const isCramped = useIsCramped();
   const known = useKnownCount(wordIds);
-  const isReview = wordIds.length === 0;
+  const hasWords = wordIds.length > 0;
   const share = percent(known, wordIds.length);
-  const counts = isReview ? menus.reviewLesson : menus.knownOf(known, wordIds.length);
-  const figure = isReview ? null : <Label size="caption" tone="soft">{`${share}%`}</Label>;
+  const figure = hasWords ? `${share}%` : undefined;
+  const counts = hasWords ? menus.knownOf(known, wordIds.length) : menus.reviewLesson;
   return (
-    <View className="gap-1">
-      <View className="flex-row items-center gap-2">
+    <View className={className}>
+      <View className="flex-row items-center gap-1.5">
         <Label size="title" className="flex-1 font-bold">
           {title}
         </Label>
-        {isCramped ? null : figure}
+        {share === 100 ? <Icon name="tick" color="good" size={18} /> : null}
+        {isCramped ? null : (
+          <Label size="caption" tone={share === 100 ? 'good' : 'soft'}>
+            {figure}
+          </Label>
+        )}
       </View>
-      <Label size="caption" tone="soft" className="pb-1">
-        {detail ? `${detail} · ${counts}` : counts}
+      <Label size="caption" tone="soft" className={hasWords ? 'pb-1.5 pt-0.5' : 'pt-0.5'}>
+        {[detail, counts, isCramped && figure].filter(Boolean).join(' · ')}
       </Label>
-      {isReview ? null : (
-        <View className="flex-row items-center gap-2">
-          <View className="flex-1">
-            <ProgressBar percent={share} />
-          </View>
-          {isCramped ? figure : null}
-        </View>
-      )}
+      {hasWords ? <ProgressBar percent={share} /> : null}
     </View>
   );
 }

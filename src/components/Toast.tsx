@@ -1,7 +1,7 @@
 // Shows the latest notice for a few seconds, above whatever screen is open.
 
 import { useEffect, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
@@ -10,27 +10,41 @@ import { useServices } from '@/context/services-context';
 import { useAnnouncement } from '@/hooks/use-announcement';
 
 import { Label } from './ui/Label';
+import { Tappable } from './ui/Tappable';
 
 const MIN_SHOWN_MS = 3500;
+const MIN_SHOWN_WITH_UNDO_MS = 8000;
 const READING_MS_PER_CHARACTER = 80;
 const ABOVE_FOOTER_PX = 84;
+
+// A browser knows `box-none` only from a style sheet.
+const frames = StyleSheet.create({
+  passesTaps: { pointerEvents: 'none' },
+  takesTapsOnNotice: { pointerEvents: 'box-none' },
+});
 
 export function Toast(): ReactElement | null {
   const { toast } = useServices();
   const shown = useStore(toast);
-  const { notices } = useMenus();
+  const menus = useMenus();
   const { bottom } = useSafeAreaInsets();
-  const message = shown && notices[shown.notice];
+  const message = shown && menus.notices[shown.notice];
   useAnnouncement(message);
 
   useEffect(() => {
     if (!message) {
       return undefined;
     }
-    const shownMs = Math.max(MIN_SHOWN_MS, message.length * READING_MS_PER_CHARACTER);
+    const leastMs = shown.undo ? MIN_SHOWN_WITH_UNDO_MS : MIN_SHOWN_MS;
+    const shownMs = Math.max(leastMs, message.length * READING_MS_PER_CHARACTER);
     const timer = setTimeout(() => toast.setState(null, true), shownMs);
     return () => clearTimeout(timer);
   }, [shown, message, toast]);
+
+  function undo(): void {
+    toast.setState(null, true);
+    shown?.undo?.();
+  }
 
   if (!message) {
     return null;
@@ -38,10 +52,22 @@ export function Toast(): ReactElement | null {
   return (
     <View
       className="absolute left-4 right-4 items-center"
-      style={{ bottom: bottom + ABOVE_FOOTER_PX, pointerEvents: 'none' }}
+      style={[
+        { bottom: bottom + ABOVE_FOOTER_PX },
+        shown.undo ? frames.takesTapsOnNotice : frames.passesTaps,
+      ]}
     >
-      <View role="alert" className="max-w-page rounded-card bg-ink px-4 py-3">
-        <Label tone="page">{message}</Label>
+      <View className="max-w-full flex-row flex-wrap items-center justify-end gap-x-4 rounded-card bg-ink px-4">
+        <Label role="alert" tone="page" className="max-w-page shrink py-3">
+          {message}
+        </Label>
+        {shown.undo ? (
+          <Tappable className="justify-center" onPress={undo}>
+            <Label tone="page" className="font-bold underline">
+              {menus.undo}
+            </Label>
+          </Tappable>
+        ) : null}
       </View>
     </View>
   );

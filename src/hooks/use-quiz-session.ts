@@ -1,4 +1,4 @@
-// A quiz in progress: composes it, guards the ways out, and saves it when it reaches its result.
+// A quiz in progress: composes it, guards the ways out, and saves it with its last first answer.
 
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useReducer, useState } from 'react';
@@ -6,7 +6,8 @@ import { useEffect, useReducer, useState } from 'react';
 import { useMenus } from '@/context/presentation-context';
 import { useServices } from '@/context/services-context';
 import { composeQuiz } from '@/models/compose-quiz';
-import { recordOf, type QuizPlan } from '@/models/quiz';
+import { knownAmong } from '@/models/progress';
+import type { QuizPlan } from '@/models/quiz';
 import {
   advanceSession,
   isFullyGraded,
@@ -15,6 +16,7 @@ import {
   type SessionEvent,
 } from '@/models/quiz-session';
 import { withFinishedQuiz } from '@/models/records';
+import { dayOf } from '@/models/schedule';
 import { useStack } from '@/navigation/routes';
 
 import { useConfirm } from './confirm/use-confirm';
@@ -28,15 +30,20 @@ export function useQuizSession(plan: QuizPlan): QuizControls {
   const stack = useStack();
   const confirm = useConfirm();
   const { quiz, cancel } = useMenus();
-  const [recordId] = useState(() => `${Date.now().toString(36)}-${Math.random().toString(36).slice(2)}`);
+  const [start] = useState(() => ({
+    id: `${Date.now().toString(36)}-${Math.random().toString(36).slice(2)}`,
+    statesAtStart: store.get('wordStates'),
+    plan,
+  }));
   const [session, send] = useReducer(advanceSession, plan, () =>
-    startSession(composeQuiz(plan, store.get('wordStates'), lexicon)),
+    startSession(composeQuiz(plan, store.observable.getState(), lexicon, dayOf(new Date()))),
   );
   const { status, answers } = session;
+  const isGraded = isFullyGraded(session);
 
   function askToQuit(title: string, stay: string): void {
     speaker.stop();
-    const message = isFullyGraded(session) ? quiz.exitKeeps : quiz.exitDiscards;
+    const message = isGraded ? quiz.exitKeeps : quiz.exitDiscards;
     confirm({ title, message, confirm: quiz.exit, cancel: stay }, () => send({ type: 'quit' }));
   }
 
@@ -44,15 +51,21 @@ export function useQuizSession(plan: QuizPlan): QuizControls {
   usePreventRemove(status === 'running', () => askToQuit(quiz.exitTitle, cancel));
 
   useEffect(() => {
+    if (isGraded) {
+      store.set(withFinishedQuiz(store.observable.getState(), { ...start, answers }, new Date()));
+    }
+  }, [isGraded, start, answers, store]);
+
+  useEffect(() => {
     if (status === 'discarded') {
       stack.goBack();
     }
     if (status === 'finished') {
-      const record = recordOf(plan, answers, recordId, new Date().toISOString());
-      store.set(withFinishedQuiz(store.observable.getState(), record, answers));
-      stack.replace('QuizResult', { record, askedWordIds: answers.map((answer) => answer.wordId) });
+      const askedIds = answers.map((answer) => answer.wordId);
+      const knownBefore = knownAmong(start.statesAtStart, askedIds);
+      stack.replace('QuizResult', { plan: start.plan, answers, knownBefore });
     }
-  }, [status, answers, plan, recordId, stack, store]);
+  }, [status, start, answers, stack]);
 
   return { session, send, pause: () => askToQuit(quiz.pauseTitle, quiz.resume) };
 }

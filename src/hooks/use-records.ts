@@ -1,20 +1,27 @@
 // Reads the learner's records, and renders again when the part that was read changes.
 
+import { useContext } from 'react';
 import { useStore } from 'zustand';
 
+import { RecordsInViewContext } from '@/context/records-context';
 import { useServices } from '@/context/services-context';
 import { countKnown } from '@/models/progress';
 import type { Records } from '@/models/records';
 import type { Settings } from '@/models/settings';
 import { listSize, type ListKind } from '@/models/word-lists';
-import type { Tag } from '@/models/word-state';
+import type { Tag, WordStates } from '@/models/word-state';
 
 export function useRecords<Part>(select: (records: Records) => Part): Part {
-  return useStore(useServices().store.observable, select);
+  const { store } = useServices();
+  return useStore(useContext(RecordsInViewContext) ?? store.observable, select);
 }
 
-export function useWordFact(wordId: string, fact: Tag | 'known'): boolean {
-  return useRecords((records) => records.wordStates.get(wordId)?.[fact] ?? false);
+export function useWordStates(): WordStates {
+  return useRecords((records) => records.wordStates);
+}
+
+export function useHasTag(wordId: string, tag: Tag): boolean {
+  return useRecords((records) => records.wordStates.get(wordId)?.[tag] ?? false);
 }
 
 export function useKnownCount(wordIds: readonly string[]): number {
@@ -22,7 +29,7 @@ export function useKnownCount(wordIds: readonly string[]): number {
 }
 
 export function useListSize(kind: ListKind): number {
-  return useRecords((records) => listSize(records.wordStates, kind));
+  return listSize(useWordStates(), kind);
 }
 
 export function useSettings(): [Settings, (changes: Partial<Settings>) => void] {

@@ -19,7 +19,9 @@ export function useResets(): { askToResetProgress: () => void; askToClearTags: (
     askToResetProgress: () =>
       ask(settings.resetProgress, settings.resetProgressWarning, () => {
         changeWords(store.get('wordStates').keys(), withoutProgress);
+        store.delete('schedules');
         store.delete('quizRecords');
+        store.delete('lastLessonId');
         notify('progressReset');
       }),
     askToClearTags: () =>

@@ -1,17 +1,19 @@
-// What the speaker is doing, for the controls that show it.
+// The speaker, for the controls that play a clip.
 
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import type { SpeakerState } from '@/audio/speaker';
 import { useServices } from '@/context/services-context';
 
-export function useSpeakerState<Part>(select: (state: SpeakerState) => Part): Part {
-  return useStore(useServices().speaker.observable, select);
-}
+type Clip = { hasFailed: boolean; play: () => void; playSlowly: () => void };
 
-export function useIsClipBroken(audioFile: string): boolean {
-  return useSpeakerState((state) => state.brokenFiles.has(audioFile));
+export function useClip(audioFile: string): Clip {
+  const { speaker } = useServices();
+  return {
+    hasFailed: useStore(speaker.failedFiles, (files) => files.has(audioFile)),
+    play: () => void speaker.say(audioFile),
+    playSlowly: () => void speaker.say(audioFile, { isSlow: true }),
+  };
 }
 
 /** Each time the cue changes, ends the last sound and says the clip, if there is one. */
@@ -19,7 +21,7 @@ export function useAutoplay(audioFile: string | null, cue: string | number): voi
   const { speaker } = useServices();
   useEffect(() => {
     if (audioFile) {
-      speaker.say(audioFile);
+      void speaker.say(audioFile);
     } else {
       speaker.stop();
     }

@@ -1,17 +1,16 @@
-// Starts a quiz with the direction and count that the builder last had.
+// Starts a quiz, with the direction and count that the learner last chose.
 
 import { useServices } from '@/context/services-context';
-import type { QuizSource } from '@/models/quiz';
-import { listedWordIds } from '@/models/word-lists';
+import { planList, type QuizScope } from '@/models/quiz-scopes';
+import type { ListKind } from '@/models/word-lists';
 import { useStack } from '@/navigation/routes';
 
-export function useStartQuiz(): (source: QuizSource, lessonIds?: number[]) => void {
+export function useStartQuiz(): (of: QuizScope | ListKind) => void {
   const { store, catalog } = useServices();
   const stack = useStack();
-  return (source, lessonIds = []) => {
+  return (of) => {
     const { quizDirection: direction, quizCount: count } = store.get('settings');
-    const wordIds =
-      source === 'lessons' ? catalog.wordIdsIn(lessonIds) : listedWordIds(store.get('wordStates'), source);
-    stack.navigate('Quiz', { source, lessonIds, wordIds, direction, count });
+    const scope = typeof of === 'string' ? planList(of, store.get('wordStates'), catalog.wordIds) : of;
+    stack.navigate('Quiz', { direction, count, ...scope });
   };
 }

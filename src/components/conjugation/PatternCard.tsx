@@ -11,6 +11,7 @@ import { rootPieces } from '@/models/root-letters';
 import { ArabicText } from '../ArabicText';
 import { Translated } from '../Translated';
 import { ColoredPieces } from './ColoredPieces';
+import { Card } from '../ui/Card';
 import { Label } from '../ui/Label';
 
 function withArabicRuns(sentence: string): ReactNode {
@@ -27,7 +28,7 @@ function withArabicRuns(sentence: string): ReactNode {
 
 export function PatternCard({ verb }: { verb: ConjugationVerb }): ReactElement {
   return (
-    <View className="rounded-card bg-surface px-3.5 pb-2 pt-1">
+    <Card className="px-3.5 pb-2 pt-1">
       <View className="flex-row flex-wrap items-center gap-x-2">
         <View className="max-w-full pt-1.5">
           <Label size="title" className="font-bold">
@@ -44,6 +45,6 @@ export function PatternCard({ verb }: { verb: ConjugationVerb }): ReactElement {
       <Label testID="pattern-note" size="note">
         <Translated texts={verb.patternNote} render={withArabicRuns} />
       </Label>
-    </View>
+    </Card>
   );
 }

@@ -1,16 +1,18 @@
-// One card: its front plays on a tap, and its back shows the translation.
+// One card: its front plays on a tap, and its back shows the translation and the other form.
 
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { useMenus } from '@/context/presentation-context';
-import { useServices } from '@/context/services-context';
-import { useIsClipBroken } from '@/hooks/use-speaker';
+import { useIsShort } from '@/hooks/use-is-cramped';
+import { useClip } from '@/hooks/use-speaker';
 import type { Word } from '@/models/content';
 
+import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Swipeable } from '../ui/Swipeable';
 import { Tappable } from '../ui/Tappable';
+import { OtherFormChip } from '../words/FormChip';
 import { TagToggle } from '../words/TagToggle';
 import { Transliteration } from '../words/Transliteration';
 import { WordHero } from '../words/WordHero';
@@ -22,44 +24,60 @@ const CUES = {
   right: <Icon name="tick" color="good" size={48} />,
   left: <Icon name="again" color="bad" size={48} />,
 };
+const FILLING = { flexGrow: 1 };
+
+/** Where the card may have to scroll, the translation comes first, as it is what the flip was for. */
+function Back({ word }: { word: Word }): ReactElement {
+  const isShort = useIsShort();
+  return (
+    <View className={isShort ? 'flex-col-reverse' : 'gap-5'}>
+      <View>
+        <WordHero arabic={word.arabic} isSmaller={isShort} />
+        <Transliteration size="title" className="text-center">
+          {word.transliteration}
+        </Transliteration>
+      </View>
+      <WordMeaning word={word} />
+    </View>
+  );
+}
 
 export function Flashcard({ word, isFlipped, onSwipe }: FlashcardProps): ReactElement {
-  const { speaker } = useServices();
   const { listen } = useMenus().word;
-  const isBroken = useIsClipBroken(word.audioFile);
+  const { hasFailed, play } = useClip(word.audioFile);
   return (
-    <Swipeable cues={CUES} onSwipe={(side) => onSwipe(side === 'right')}>
-      <View testID="flashcard" className="rounded-card bg-surface">
-        <Tappable
-          accessibilityHint={listen}
-          disabled={isBroken}
-          className="min-h-72 justify-center gap-2 p-3.5"
-          onPress={() => speaker.say(word.audioFile)}
-        >
-          <WordHero arabic={word.arabic} />
-          {/* As high on the front as on the back, so that the Arabic stays in place. */}
-          <View className="min-h-20 gap-2">
+    <Swipeable kind="card" cues={CUES} onSwipe={(side) => onSwipe(side === 'right')}>
+      <Card testID="flashcard" className="flex-1">
+        {/* Each side starts at its top. */}
+        <ScrollView key={String(isFlipped)} contentContainerStyle={FILLING}>
+          <Tappable
+            accessibilityHint={listen}
+            disabled={hasFailed}
+            className="grow justify-center px-3.5 pt-2"
+            onPress={play}
+          >
             {isFlipped ? (
-              <>
-                <Transliteration isLarge>{word.transliteration}</Transliteration>
-                <WordMeaning word={word} />
-              </>
+              <Back word={word} />
             ) : (
-              <View className="items-center">
-                <Icon
-                  name={isBroken ? 'speakerOff' : 'speaker'}
-                  color={isBroken ? 'soft' : 'brand'}
-                  size={28}
-                />
-              </View>
+              <>
+                <WordHero arabic={word.arabic} />
+                <View className="items-center">
+                  <Icon
+                    name={hasFailed ? 'speakerOff' : 'speaker'}
+                    color={hasFailed ? 'soft' : 'brand'}
+                    size={28}
+                  />
+                </View>
+              </>
             )}
+          </Tappable>
+          <View className="flex-row flex-wrap items-center justify-center px-3.5 pb-1">
+            <TagToggle tag="favorite" wordId={word.id} />
+            <TagToggle tag="marked" wordId={word.id} />
+            {isFlipped ? <OtherFormChip word={word} /> : null}
           </View>
-        </Tappable>
-        <View className="flex-row justify-center pb-1">
-          <TagToggle tag="favorite" wordId={word.id} />
-          <TagToggle tag="marked" wordId={word.id} />
-        </View>
-      </View>
+        </ScrollView>
+      </Card>
     </Swipeable>
   );
 }

@@ -25,7 +25,7 @@ export function FormRow({ name, form, arabic = form.arabic }: FormRowProps): Rea
           <Label>{name}</Label>
           <Transliteration>{form.transliteration}</Transliteration>
         </View>
-        <ArabicText size="row" className="shrink grow">
+        <ArabicText size="choice" className="shrink grow">
           {arabic}
         </ArabicText>
       </View>

@@ -3,16 +3,14 @@
 import type { ReactElement } from 'react';
 
 import { useMenus } from '@/context/presentation-context';
-import { useServices } from '@/context/services-context';
-import { useIsClipBroken } from '@/hooks/use-speaker';
+import { useClip } from '@/hooks/use-speaker';
 
 import { Button } from '../ui/Button';
 import { Columns } from '../ui/Columns';
 
 export function ListenButtons({ audioFile }: { audioFile: string }): ReactElement {
-  const { speaker } = useServices();
   const { listen, slowly } = useMenus().word;
-  const isBroken = useIsClipBroken(audioFile);
+  const { hasFailed, play, playSlowly } = useClip(audioFile);
   return (
     <Columns>
       <Button
@@ -20,10 +18,10 @@ export function ListenButtons({ audioFile }: { audioFile: string }): ReactElemen
         look="filled"
         icon="speaker"
         label={listen}
-        disabled={isBroken}
-        onPress={() => speaker.say(audioFile)}
+        disabled={hasFailed}
+        onPress={play}
       />
-      <Button icon="slow" label={slowly} disabled={isBroken} onPress={() => speaker.saySlowly(audioFile)} />
+      <Button icon="slow" label={slowly} disabled={hasFailed} onPress={playSlowly} />
     </Columns>
   );
 }

@@ -18,7 +18,7 @@ export const RemovableWordRow = memo(function RemovableWordRow(props: RemovableW
   const label = `${useMenus().list.remove}: ${row.word.transliteration}`;
   const remove = (): void => onRemove(row.word.id);
   return (
-    <Swipeable onSwipe={remove} cues={{ left: CUE, right: CUE }}>
+    <Swipeable kind="row" onSwipe={remove} cues={{ left: CUE, right: CUE }}>
       <WordRow
         {...row}
         extraControl={<IconButton icon="remove" color="soft" label={label} onPress={remove} />}

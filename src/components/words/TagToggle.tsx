@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 
 import { useMenus } from '@/context/presentation-context';
 import { useChangeWords } from '@/hooks/use-change-words';
-import { useWordFact } from '@/hooks/use-records';
+import { useHasTag } from '@/hooks/use-records';
 import { toggled, type Tag } from '@/models/word-state';
 
 import { Button } from '../ui/Button';
@@ -26,7 +26,7 @@ type TagToggleProps = {
 export function TagToggle({ tag, wordId, subject, showsLabel }: TagToggleProps): ReactElement {
   const changeWords = useChangeWords();
   const name = useMenus().word[tag];
-  const isOn = useWordFact(wordId, tag);
+  const isOn = useHasTag(wordId, tag);
   const { on, off, color, testID } = TAG_LOOKS[tag];
   const control = {
     testID,

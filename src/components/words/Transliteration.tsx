@@ -3,21 +3,14 @@
 import type { ReactElement } from 'react';
 
 import { Label } from '../ui/Label';
+import { useFittedText, type Fitting } from './use-fitted-text';
 
-export function Transliteration({
-  children,
-  isLarge,
-}: {
-  children: string;
-  isLarge?: boolean;
-}): ReactElement {
+export function Transliteration(props: Fitting & { children: string }): ReactElement {
+  const { children, size = 'caption', besidePx, className = '' } = props;
+  const { text, label } = useFittedText(children, size, besidePx);
   return (
-    <Label
-      size={isLarge ? 'title' : 'caption'}
-      tone="soft"
-      className={isLarge ? 'text-center italic' : 'italic'}
-    >
-      {children}
+    <Label tone="soft" className={`italic ${className}`} {...label}>
+      {text}
     </Label>
   );
 }

@@ -1,12 +1,11 @@
 // All that the course says of a word.
 
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { useMenus } from '@/context/presentation-context';
 import { useLessonName } from '@/hooks/use-lesson-name';
 import { useLexicon } from '@/hooks/use-lexicon';
-import type { Word } from '@/models/content';
+import { otherFormOf, type Word } from '@/models/content';
 import { useStack } from '@/navigation/routes';
 
 import { FormRow } from './FormRow';
@@ -15,6 +14,7 @@ import { TagToggle } from './TagToggle';
 import { Transliteration } from './Transliteration';
 import { WordHero } from './WordHero';
 import { WordMeaning } from './WordMeaning';
+import { Card } from '../ui/Card';
 import { Columns } from '../ui/Columns';
 import { GroupRow } from '../ui/GroupRow';
 import { Label } from '../ui/Label';
@@ -25,34 +25,40 @@ export function WordFacts({ word }: { word: Word }): ReactElement {
   const menus = useMenus();
   const stack = useStack();
   const lessonName = useLessonName(word.lessonId);
+  const form = otherFormOf(word);
   const exampleVerb = useLexicon().verbs.find((verb) => verb.wordId === word.id);
 
   function openLesson(): void {
     const { routes, index } = stack.getState();
     const cameFromLesson = routes[index - 1]?.name === 'Lesson';
-    stack.navigate('Lesson', { lessonId: word.lessonId }, { pop: cameFromLesson });
+    stack.navigate(
+      'Lesson',
+      { lessonId: word.lessonId, openAt: { wordId: word.id } },
+      { pop: cameFromLesson },
+    );
   }
 
   return (
     <>
-      <View testID="word-detail" className="gap-1 rounded-card bg-surface p-3.5">
+      <Card testID="word-detail" className="gap-1 p-3.5">
         <WordHero arabic={word.arabic} />
-        <Transliteration isLarge>{word.transliteration}</Transliteration>
+        <Transliteration size="title" className="text-center">
+          {word.transliteration}
+        </Transliteration>
         <WordMeaning word={word} />
         <Label tone="brand" className="pb-3 text-center italic">
           {menus.word.pos[word.pos]}
         </Label>
         <ListenButtons audioFile={word.audioFile} />
-      </View>
+      </Card>
       <Columns>
         <TagToggle showsLabel tag="favorite" wordId={word.id} />
         <TagToggle showsLabel tag="marked" wordId={word.id} />
       </Columns>
-      {word.plural || word.present ? (
+      {form ? (
         <Section caption={menus.word.forms}>
           <RowGroup>
-            {word.plural ? <FormRow name={menus.word.plural} form={word.plural} /> : null}
-            {word.present ? <FormRow name={menus.conjugation.tenses.present} form={word.present} /> : null}
+            <FormRow name={menus.word.formNames[form.kind]} form={form} />
             {exampleVerb ? (
               <GroupRow
                 kind="link"

@@ -4,9 +4,12 @@ import type { ReactElement } from 'react';
 
 import { ArabicText } from '../ArabicText';
 
-export function WordHero({ arabic }: { arabic: string }): ReactElement {
+// With its vowel marks. Set at full size, a longer one may be wider than a small phone's card.
+const MOST_CHARACTERS = 13;
+
+export function WordHero({ arabic, isSmaller }: { arabic: string; isSmaller?: boolean }): ReactElement {
   return (
-    <ArabicText size={arabic.includes(' ') ? 'phrase' : 'hero'} isCentered>
+    <ArabicText size={isSmaller || arabic.length > MOST_CHARACTERS ? 'phrase' : 'hero'} isCentered>
       {arabic}
     </ArabicText>
   );

@@ -1,67 +1,105 @@
-// A list of words that draws only the rows in view, opens their details and follows "Play all".
+// A list of words that opens their details.
 
-import { LegendList } from '@legendapp/list/react-native';
-import type { ReactElement } from 'react';
+import type { LegendListRef } from '@legendapp/list/react-native';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 
 import { useTextScale } from '@/context/presentation-context';
-import { useFirstScreenful } from '@/hooks/use-first-screenful';
 import { useLexicon } from '@/hooks/use-lexicon';
-import { useStack } from '@/navigation/routes';
+import { useStack, type ListSpot } from '@/navigation/routes';
 
+import { ListPage, type ListWiring } from '../ui/ListPage';
+import { SwipeArea } from '../ui/Swipeable';
 import { RemovableWordRow } from './RemovableWordRow';
-import { useFollowRecital } from './use-follow-recital';
 import type { SelfTest } from './use-self-test';
-import { WordRow } from './WordRow';
-import { PAGE_SPACING } from '../ui/Page';
+import { WordRow, type WordRowProps } from './WordRow';
 
-// These only decide how many rows are drawn before any has been measured.
-const USUAL_HEADER_PX = 160;
-const USUAL_ROW_PX = 112;
-const MOST_ROWS_IN_VIEW = 20;
+// It only decides how many rows are drawn before any has been measured.
+const USUAL_ROW_PX = 102;
 
-const FRAME = { flex: 1, minHeight: 0 };
-const BELOW_HEADER = { paddingBottom: PAGE_SPACING.gap };
+/** A word's id, or the heading of a part. */
+export type ListItem = string | { part: number; heading: ReactElement };
 
-type WordListProps = {
+export type WordListProps = Pick<WordRowProps, 'showsLesson' | 'showsRun'> & {
   wordIds: readonly string[];
-  header: ReactElement;
-  showsLesson?: boolean;
+  /** The same words, with headings among them. */
+  items?: readonly ListItem[];
+  /** Each new one scrolls the list, as does a new `listKey`. */
+  openAt?: ListSpot;
+  listKey?: string;
+  header?: ReactElement;
+  footer?: ReactElement;
   selfTest?: SelfTest;
   onRemove?: (wordId: string) => void;
+  wiring?: ListWiring;
 };
 
-export function WordList({ wordIds, header, showsLesson, selfTest, onRemove }: WordListProps): ReactElement {
+const keyOf = (item: ListItem): string => (typeof item === 'string' ? item : `part ${item.part}`);
+
+function indexOfSpot(items: readonly ListItem[], spot: ListSpot | undefined): number {
+  if (!spot) {
+    return 0;
+  }
+  const isThere = (item: ListItem): boolean =>
+    'wordId' in spot ? item === spot.wordId : typeof item !== 'string' && item.part === spot.part;
+  return Math.max(items.findIndex(isThere), 0);
+}
+
+export function WordList(props: WordListProps): ReactElement {
+  const { wordIds, openAt, listKey, header, footer, selfTest, onRemove, wiring, showsLesson, showsRun } =
+    props;
+  const items = props.items ?? wordIds;
   const lexicon = useLexicon();
   const stack = useStack();
   const textScale = useTextScale();
-  const list = useFollowRecital(wordIds);
-  const placedIds = useFirstScreenful(wordIds, MOST_ROWS_IN_VIEW);
-  const open = (wordId: string): void => stack.navigate('WordDetail', { wordIds, startId: wordId });
+  const ownRef = useRef<LegendListRef>(null);
+  const listRef = wiring?.ref ?? ownRef;
+  const [first] = useState(() => ({ openAt, listKey, index: indexOfSpot(items, openAt) }));
 
-  function renderRow({ item: wordId }: { item: string }): ReactElement {
-    const isConcealed = selfTest?.isConcealed(wordId);
-    const onPress = selfTest && isConcealed ? selfTest.reveal : open;
-    const row = { word: lexicon.word(wordId), isConcealed, showsLesson, onPress };
-    // Rows are reused for other words. The key keeps a swipe from passing to the next one.
-    return onRemove ? <RemovableWordRow key={wordId} {...row} onRemove={onRemove} /> : <WordRow {...row} />;
+  const scrollToSpot = useEffectEvent(() => {
+    const index = indexOfSpot(items, openAt);
+    void (index > 0
+      ? listRef.current?.scrollToIndex({ index, animated: false })
+      : listRef.current?.scrollToOffset({ offset: 0, animated: false }));
+  });
+  useEffect(() => {
+    if (openAt !== first.openAt || listKey !== first.listKey) {
+      scrollToSpot();
+    }
+  }, [openAt, listKey, first]);
+
+  function open(wordId: string): void {
+    Keyboard.dismiss();
+    stack.navigate('WordDetail', { wordIds, startId: wordId });
   }
 
-  return (
-    <LegendList
-      ref={list}
+  function renderItem({ item }: { item: ListItem }): ReactElement {
+    if (typeof item !== 'string') {
+      return item.heading;
+    }
+    const isConcealed = selfTest?.isConcealed(item);
+    const onPress = selfTest && isConcealed ? selfTest.reveal : open;
+    const row = { word: lexicon.word(item), isConcealed, showsLesson, showsRun, onPress };
+    // Rows are reused for other words. The key keeps a swipe from passing to the next one.
+    return onRemove ? <RemovableWordRow key={item} {...row} onRemove={onRemove} /> : <WordRow {...row} />;
+  }
+
+  const list = (
+    <ListPage
+      {...wiring}
+      ref={listRef}
       data-testid="word-list"
-      style={FRAME}
-      contentContainerStyle={PAGE_SPACING}
-      data={placedIds}
-      keyExtractor={(wordId) => wordId}
-      renderItem={renderRow}
-      // Without it, the rows that are drawn would ignore a change of `renderRow`.
-      extraData={renderRow}
-      recycleItems
+      data={items}
+      keyExtractor={keyOf}
+      getItemType={(item) => typeof item}
+      renderItem={renderItem}
+      // Without it, the rows that are drawn would ignore a change of `renderItem`.
+      extraData={renderItem}
       estimatedItemSize={USUAL_ROW_PX * textScale}
+      initialScrollIndex={first.index > 0 ? first.index : undefined}
       ListHeaderComponent={header}
-      ListHeaderComponentStyle={BELOW_HEADER}
-      estimatedHeaderSize={USUAL_HEADER_PX * textScale}
+      ListFooterComponent={footer}
     />
   );
+  return onRemove ? <SwipeArea>{list}</SwipeArea> : list;
 }

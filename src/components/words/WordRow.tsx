@@ -1,79 +1,103 @@
-// A word in a list, with its star, flag and speaker.
+// A word in a list, with its star, flag, other form and speaker.
 
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useMenus } from '@/context/presentation-context';
+import { useLang, useMenus, useTextScale } from '@/context/presentation-context';
 import { useLessonName } from '@/hooks/use-lesson-name';
-import { useWordFact } from '@/hooks/use-records';
-import { useSpeakerState } from '@/hooks/use-speaker';
 import type { Word } from '@/models/content';
+import { localize } from '@/models/language';
+import { longestWordPx } from '@/styles/fit-text';
+import { CONTROL_PX } from '@/styles/spacing';
 
 import { ArabicText } from '../ArabicText';
+import { useIsRecited } from '../player/recital-context';
+import { TappableCard } from '../ui/Card';
+import { Label } from '../ui/Label';
+import { Tappable } from '../ui/Tappable';
+import { OtherFormChip } from './FormChip';
 import { SpeakerButton } from './SpeakerButton';
 import { TagToggle } from './TagToggle';
 import { Transliteration } from './Transliteration';
 import { WordMeaning } from './WordMeaning';
-import { Icon } from '../ui/Icon';
-import { Label } from '../ui/Label';
-import { Tappable } from '../ui/Tappable';
+import { STANDING_PX, WordStanding } from './WordStanding';
 
 export type WordRowProps = {
   word: Word;
   onPress: (wordId: string) => void;
   isConcealed?: boolean;
   showsLesson?: boolean;
+  showsRun?: boolean;
   extraControl?: ReactNode;
 };
 
+const LEAST_MEANING_PX = 110;
+
 export const WordRow = memo(function WordRow(props: WordRowProps): ReactElement {
-  const { word, onPress, isConcealed, showsLesson, extraControl } = props;
-  const menus = useMenus();
+  const { word, onPress, isConcealed, showsLesson, showsRun, extraControl } = props;
+  const { list } = useMenus();
   const lessonName = useLessonName(word.lessonId);
-  const isKnown = useWordFact(word.id, 'known');
-  const isRecited = useSpeakerState((state) => state.recitedWordId === word.id);
-  const status = [isKnown && menus.word.known, showsLesson && lessonName].filter(Boolean).join(' · ');
+  const isRecited = useIsRecited(word.id);
+  const scale = useTextScale();
+  const longestPx = longestWordPx(localize(word.translations, useLang()).text, 'title', scale);
+  // With less room than this beside it, the Arabic takes a line of its own above the meaning.
+  const flexBasis = Math.max(LEAST_MEANING_PX * scale, longestPx + STANDING_PX);
+  const press = { meaning: `${word.id} ${isConcealed}`, onPress: () => onPress(word.id) };
 
   return (
-    <View
+    // All of the card takes a tap, but only the meaning is a button to a keyboard or a screen reader.
+    <TappableCard
       testID="word-row"
-      className={`rounded-card border bg-surface ${isRecited ? 'border-brand' : 'border-surface'}`}
+      role="none"
+      accessible={false}
+      tabIndex={-1}
+      look={isRecited ? 'current' : 'plain'}
+      className="flex-row items-center pl-1"
+      {...press}
     >
-      <Tappable
-        aria-current={isRecited || undefined}
-        className="flex-row flex-wrap-reverse items-center gap-x-2 px-3.5 pt-1"
-        onPress={() => onPress(word.id)}
-      >
-        <View className="shrink pt-1.5">
-          {isConcealed ? (
-            <Label size="title" tone="brand">
-              {menus.list.tapToReveal}
-            </Label>
-          ) : (
-            <WordMeaning word={word} size="title" className="font-bold" />
-          )}
-          <Transliteration>{word.transliteration}</Transliteration>
-        </View>
-        <ArabicText size="row" className="shrink grow">
-          {word.arabic}
-        </ArabicText>
-      </Tappable>
-      <View className="flex-row flex-wrap items-center justify-end pl-3.5 pr-1">
-        {status ? (
-          <View className="shrink grow flex-row items-center gap-1">
-            {isKnown ? <Icon name="tick" color="good" size={16} /> : null}
-            <Label size="caption" tone="soft" className="shrink">
-              {status}
-            </Label>
+      <View className="flex-1 flex-row flex-wrap-reverse items-center">
+        <View className="shrink grow-99" style={{ flexBasis }}>
+          <Tappable aria-current={isRecited || undefined} className="justify-center pl-2.5 pt-1" {...press}>
+            <View className="flex-row items-center gap-1.5">
+              {isConcealed ? (
+                <Label tone="brand" className="shrink">
+                  {list.tapToReveal}
+                </Label>
+              ) : (
+                <WordMeaning
+                  word={word}
+                  size="title"
+                  besidePx={CONTROL_PX + STANDING_PX}
+                  className="shrink"
+                />
+              )}
+              <WordStanding wordId={word.id} showsRun={showsRun} />
+            </View>
+            {showsLesson ? (
+              <Label size="caption" tone="soft">
+                {lessonName}
+              </Label>
+            ) : null}
+          </Tappable>
+          <View className="flex-row flex-wrap items-center">
+            <TagToggle tag="favorite" wordId={word.id} subject={word.transliteration} />
+            <TagToggle tag="marked" wordId={word.id} subject={word.transliteration} />
+            {isConcealed ? null : <OtherFormChip word={word} />}
           </View>
-        ) : null}
-        <View className="flex-row">
-          {extraControl}
-          <TagToggle tag="favorite" wordId={word.id} subject={word.transliteration} />
-          <TagToggle tag="marked" wordId={word.id} subject={word.transliteration} />
-          <SpeakerButton audioFile={word.audioFile} subject={word.transliteration} />
+        </View>
+        <View className="max-w-full grow pb-1.5">
+          <ArabicText size="row" className="-mb-1.5">
+            {word.arabic}
+          </ArabicText>
+          <Transliteration besidePx={CONTROL_PX} className="px-1 text-right">
+            {word.transliteration}
+          </Transliteration>
         </View>
       </View>
-    </View>
+      <View>
+        <SpeakerButton audioFile={word.audioFile} subject={word.transliteration} />
+        {extraControl}
+      </View>
+    </TappableCard>
   );
 });
