@@ -9,7 +9,7 @@ export type Platform = (typeof PLATFORMS)[number];
 /** A file that the bundle refers to. */
 export type BundledAsset = { folder: string; name: string; type: string; isExported: boolean };
 
-const ARABIC_FONT = 'NotoNaskhArabic_400Regular.ttf';
+const ARABIC_FONT = 'NotoNaskhArabic_500Medium.ttf';
 
 // iOS draws its icons with the system's symbols.
 const FONTS: Record<Platform, string[]> = { android: [ARABIC_FONT, 'MaterialIcons.ttf'], ios: [ARABIC_FONT] };

@@ -3,8 +3,7 @@
 import { ActionSheetProvider } from '@expo/react-native-action-sheet';
 import type { ReactElement } from 'react';
 import { Platform, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { Toast } from '@/components/Toast';
 import type { Services } from '@/context/services';
@@ -19,21 +18,19 @@ export function App({ services }: { services: Services }): ReactElement {
   useLifecycle(services);
   return (
     <ServicesContext value={services}>
-      <GestureHandlerRootView>
-        <SafeAreaProvider>
-          <Presentation>
-            <TapFilter>
-              {/* The sheet of iOS itself would be out of the filter's reach. */}
-              <ActionSheetProvider useCustomActionSheet useNativeDriver={Platform.OS !== 'web'}>
-                <View className="flex-1 bg-page">
-                  <RootStack />
-                  <Toast />
-                </View>
-              </ActionSheetProvider>
-            </TapFilter>
-          </Presentation>
-        </SafeAreaProvider>
-      </GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <Presentation>
+          <TapFilter>
+            {/* The sheet of iOS itself would be out of the filter's reach. */}
+            <ActionSheetProvider useCustomActionSheet useNativeDriver={Platform.OS !== 'web'}>
+              <View className="flex-1 bg-page">
+                <RootStack />
+                <Toast />
+              </View>
+            </ActionSheetProvider>
+          </TapFilter>
+        </Presentation>
+      </SafeAreaProvider>
     </ServicesContext>
   );
 }

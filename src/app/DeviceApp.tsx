@@ -1,10 +1,11 @@
 // The app on a real device: its files, its audio and the bundled course.
 
-import { NotoNaskhArabic_400Regular } from '@expo-google-fonts/noto-naskh-arabic/400Regular';
+import { NotoNaskhArabic_500Medium } from '@expo-google-fonts/noto-naskh-arabic/500Medium';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import once from 'lodash/once';
 import { useEffect, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 
 import { catchLeakedRejections } from '@/audio/catch-leaked-rejections';
 import { createExpoPlayer } from '@/audio/expo-player';
@@ -20,11 +21,11 @@ import { App } from './App';
 void SplashScreen.preventAutoHideAsync();
 catchLeakedRejections();
 
-const importBulk = once(() => import('@/course/bundled-lexicon'));
+const importBulk = once(() => import('./bundled-bulk'));
 
 const services = createServices({
   backend: deviceBackend,
-  player: createExpoPlayer(async () => (await importBulk()).clips),
+  player: createExpoPlayer(async () => (await importBulk()).bundledSounds, Platform.OS),
   catalog: bundledCatalog,
   fetchLexicon: async () => (await importBulk()).bundledLexicon,
 });
@@ -33,7 +34,7 @@ const services = createServices({
 applyTheme(services.store.get('settings').theme);
 
 export function DeviceApp(): ReactElement | null {
-  const [areFontsLoaded, fontError] = useFonts({ [ARABIC_FONT]: NotoNaskhArabic_400Regular, ...ICON_FONTS });
+  const [areFontsLoaded, fontError] = useFonts({ [ARABIC_FONT]: NotoNaskhArabic_500Medium, ...ICON_FONTS });
   const isReady = areFontsLoaded || fontError !== null;
 
   useEffect(() => {

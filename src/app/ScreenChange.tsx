@@ -6,11 +6,14 @@ import { useServices } from '@/context/services-context';
 import { tapGate } from '@/context/tap-gate';
 
 export function ScreenChange({ routeKey, children }: PropsWithChildren<{ routeKey?: string }>): ReactNode {
-  const { speaker } = useServices();
+  const { speaker, toast } = useServices();
   // A layout effect, so that it runs before the new screen starts a sound of its own.
   useLayoutEffect(() => {
     tapGate.noteNewLayer();
     speaker.stop();
-  }, [speaker, routeKey]);
+    speaker.forgetFailures();
+    // An Undo belongs to the screen that offered it.
+    toast.setState((shown) => (shown?.undo ? null : shown), true);
+  }, [speaker, toast, routeKey]);
   return children;
 }

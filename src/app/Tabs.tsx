@@ -9,11 +9,13 @@ import type { IconName } from '@/components/ui/icon-names';
 import { useMenus, usePalette } from '@/context/presentation-context';
 import type { TabRoutes } from '@/navigation/routes';
 
+import { later } from './later';
+import { ScreenChange } from './ScreenChange';
 import { HomeScreen } from './screens/HomeScreen';
-import { SettingsScreen } from './screens/SettingsScreen';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
-const BAR_HEIGHT = 58;
+const SettingsScreen = later('SettingsScreen');
+const BAR_HEIGHT = 54;
 
 function tabOptions(title: string, icon: IconName): BottomTabNavigationOptions {
   return {
@@ -36,6 +38,9 @@ export function Tabs(): ReactElement {
         tabBarLabelStyle: { fontSize: 12 },
         tabBarAllowFontScaling: false,
       }}
+      layout={({ state, children }) => (
+        <ScreenChange routeKey={state.routes[state.index]?.key}>{children}</ScreenChange>
+      )}
     >
       <Tab.Screen name="Home" component={HomeScreen} options={tabOptions(menus.home, 'home')} />
       <Tab.Screen

@@ -3,24 +3,24 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
+import { afterDrawing } from '@/context/deferred';
 import type { Services } from '@/context/services';
 
-// Evaluating the words blocks the thread, so the first screen is drawn before it.
-const LEXICON_DELAY_MS = 100;
+import { laterScreens } from './later';
 
-export function useLifecycle({ loadLexicon, speaker, store }: Services): void {
+export function useLifecycle({ lexicon, speaker, store }: Services): void {
+  useEffect(() => lexicon.loadSoon(), [lexicon]);
+  useEffect(() => laterScreens.loadSoon(), []);
+  useEffect(() => afterDrawing(store.keepCopy), [store]);
+
   useEffect(() => {
-    const timer = setTimeout(loadLexicon, LEXICON_DELAY_MS);
-    // The system may end the app at any moment once it has left the foreground.
     const subscription = AppState.addEventListener('change', (state) => {
+      speaker.setIsInForeground(state === 'active');
+      // The system may end the app at any moment once it has left the foreground.
       if (state !== 'active') {
-        speaker.stop();
         store.flush();
       }
     });
-    return () => {
-      clearTimeout(timer);
-      subscription.remove();
-    };
-  }, [loadLexicon, speaker, store]);
+    return () => subscription.remove();
+  }, [speaker, store]);
 }

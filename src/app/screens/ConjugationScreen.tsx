@@ -11,14 +11,11 @@ import { Pills } from '@/components/ui/Pills';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { FormRow } from '@/components/words/FormRow';
 import { useMenus } from '@/context/presentation-context';
-import { useFirstScreenful } from '@/hooks/use-first-screenful';
 import { useLexicon } from '@/hooks/use-lexicon';
 import { TENSES, type Tense } from '@/models/content';
 import { PRONOUNS } from '@/models/pronouns';
 import { splitAtRoot } from '@/models/root-letters';
 import type { ScreenProps } from '@/navigation/routes';
-
-const FORMS_IN_VIEW = 6;
 
 export function ConjugationScreen({ route }: ScreenProps<'Conjugation'>): ReactElement {
   const { conjugation } = useMenus();
@@ -26,7 +23,7 @@ export function ConjugationScreen({ route }: ScreenProps<'Conjugation'>): ReactE
   const verbIds = lexicon.verbs.map((verb) => verb.id);
   const [verbId, setVerbId] = useState(route.params?.verbId ?? verbIds[0] ?? '');
   const [tense, setTense] = useState<Tense>('past');
-  const forms = useFirstScreenful(lexicon.formsOf(verbId, tense), FORMS_IN_VIEW);
+  const forms = lexicon.formsOf(verbId, tense);
 
   return (
     <Screen title={conjugation.title}>

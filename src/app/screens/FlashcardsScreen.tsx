@@ -1,6 +1,7 @@
 // A deck of flashcards, and its summary.
 
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { DeckSummary } from '@/components/flashcards/DeckSummary';
 import { Flashcard } from '@/components/flashcards/Flashcard';
@@ -9,10 +10,12 @@ import { Button } from '@/components/ui/Button';
 import { Columns } from '@/components/ui/Columns';
 import { Footer } from '@/components/ui/Footer';
 import { Hint } from '@/components/ui/Hint';
-import { Page } from '@/components/ui/Page';
+import { IconButton } from '@/components/ui/IconButton';
 import { ProgressBar } from '@/components/ui/ProgressBar';
+import { SwipeArea } from '@/components/ui/Swipeable';
 import { useMenus } from '@/context/presentation-context';
 import { useDeck } from '@/hooks/use-deck';
+import { useIsCramped } from '@/hooks/use-is-cramped';
 import { useLexicon } from '@/hooks/use-lexicon';
 import { useSettings } from '@/hooks/use-records';
 import { useAutoplay } from '@/hooks/use-speaker';
@@ -20,30 +23,35 @@ import { percent } from '@/models/progress';
 import type { ScreenProps } from '@/navigation/routes';
 
 export function FlashcardsScreen({ route, navigation }: ScreenProps<'Flashcards'>): ReactElement {
-  const { cards } = useMenus();
+  const menus = useMenus();
+  const { cards } = menus;
   const lexicon = useLexicon();
+  const isCramped = useIsCramped();
   const [{ autoplay }] = useSettings();
-  const { deck, swipe } = useDeck(route.params.wordIds);
+  const { deck, swipe, canUndo, undo } = useDeck(route.params.wordIds);
   const [flippedTurn, setFlippedTurn] = useState<number | null>(null);
   const isFlipped = flippedTurn === deck.turn;
   const word = deck.queue[0] === undefined ? null : lexicon.word(deck.queue[0]);
   useAutoplay(word && autoplay ? word.audioFile : null, deck.turn);
 
+  const undoButton = <IconButton icon="undo" label={menus.undo} disabled={!canUndo} onPress={undo} />;
   if (!word) {
     return (
-      <Screen title={cards.title}>
+      <Screen title={cards.title} trailing={undoButton}>
         <DeckSummary deck={deck} onDone={() => navigation.goBack()} />
       </Screen>
     );
   }
 
   return (
-    <Screen title={cards.left(deck.queue.length)}>
-      <Page>
-        <ProgressBar percent={percent(deck.size - deck.queue.length, deck.size)} />
-        <Flashcard key={deck.turn} word={word} isFlipped={isFlipped} onSwipe={swipe} />
-        <Hint>{cards.hint}</Hint>
-      </Page>
+    <Screen title={cards.left(deck.queue.length)} trailing={undoButton}>
+      <View className="flex-1 gap-2.5 overflow-hidden px-4 py-2.5">
+        <ProgressBar isMoving percent={percent(deck.size - deck.queue.length, deck.size)} />
+        <SwipeArea>
+          <Flashcard key={deck.turn} word={word} isFlipped={isFlipped} onSwipe={swipe} />
+        </SwipeArea>
+        {isCramped ? null : <Hint>{cards.hint}</Hint>}
+      </View>
       <Footer>
         <Button
           look="filled"

@@ -1,14 +1,15 @@
-// The books, the marked words, and the way to everything else.
+// Where to go on, the books, the marked words, and the way to everything else.
 
 import type { ReactElement } from 'react';
 
+import { BookCard } from '@/components/home/BookCard';
+import { ContinueCard } from '@/components/home/ContinueCard';
 import { ListTile } from '@/components/home/ListTile';
 import { MarkedCard } from '@/components/home/MarkedCard';
 import { Tile } from '@/components/home/Tile';
-import { ProgressCard } from '@/components/ProgressCard';
 import { Screen } from '@/components/Screen';
-import { Translated } from '@/components/Translated';
 import { Columns } from '@/components/ui/Columns';
+import { IconButton } from '@/components/ui/IconButton';
 import { Page } from '@/components/ui/Page';
 import { useMenus } from '@/context/presentation-context';
 import { useServices } from '@/context/services-context';
@@ -16,20 +17,24 @@ import { useStack } from '@/navigation/routes';
 
 export function HomeScreen(): ReactElement {
   const { catalog } = useServices();
-  const menus = useMenus();
+  const { appName, search, builder, conjugation, settings } = useMenus();
   const stack = useStack();
   return (
-    <Screen title={menus.appName}>
+    <Screen
+      title={appName}
+      trailing={
+        <IconButton
+          testID="search-open"
+          icon="search"
+          label={search.title}
+          onPress={() => stack.navigate('Search')}
+        />
+      }
+    >
       <Page>
-        {catalog.books.map(({ id, titles }) => (
-          <ProgressCard
-            key={id}
-            testID="book-card"
-            title={<Translated texts={titles} />}
-            detail={menus.lessons(catalog.lessonsOf(id).length)}
-            wordIds={catalog.wordIdsOf(id)}
-            onPress={() => stack.navigate('Book', { bookId: id })}
-          />
+        <ContinueCard />
+        {catalog.books.map((book) => (
+          <BookCard key={book.id} book={book} />
         ))}
         <MarkedCard />
         <Columns>
@@ -37,22 +42,14 @@ export function HomeScreen(): ReactElement {
           <ListTile kind="difficult" />
         </Columns>
         <Columns>
+          <Tile icon="quiz" title={builder.title} onPress={() => stack.navigate('QuizBuilder')} />
+          <Tile icon="table" title={conjugation.title} onPress={() => stack.navigate('Conjugation')} />
           <Tile
-            icon={{ name: 'quiz', color: 'brand' }}
-            title={menus.builder.title}
-            onPress={() => stack.navigate('QuizBuilder')}
-          />
-          <Tile
-            icon={{ name: 'table', color: 'brand' }}
-            title={menus.conjugation.title}
-            onPress={() => stack.navigate('Conjugation')}
+            icon="settings"
+            title={settings.title}
+            onPress={() => stack.navigate('Tabs', { screen: 'Settings' })}
           />
         </Columns>
-        <Tile
-          icon={{ name: 'settings', color: 'soft' }}
-          title={menus.settings.title}
-          onPress={() => stack.navigate('Tabs', { screen: 'Settings' })}
-        />
       </Page>
     </Screen>
   );

@@ -1,35 +1,33 @@
 // Choosing a quiz's words, direction and length.
 
-import sortBy from 'lodash/sortBy';
 import { useState, type ReactElement } from 'react';
 
 import { BookBranch } from '@/components/quiz/BookBranch';
-import { CountPicker } from '@/components/quiz/CountPicker';
+import { QuizOptions } from '@/components/quiz/QuizOptions';
 import { SourcePicker } from '@/components/quiz/SourcePicker';
 import { Screen } from '@/components/Screen';
 import { Button } from '@/components/ui/Button';
 import { Footer } from '@/components/ui/Footer';
 import { Hint } from '@/components/ui/Hint';
 import { Page } from '@/components/ui/Page';
-import { Pills } from '@/components/ui/Pills';
 import { Section } from '@/components/ui/Section';
 import { useMenus } from '@/context/presentation-context';
 import { useServices } from '@/context/services-context';
-import { useListSize, useSettings } from '@/hooks/use-records';
+import { useListSize } from '@/hooks/use-records';
 import { useStartQuiz } from '@/hooks/use-start-quiz';
-import { canQuiz, DIRECTIONS, type QuizSource } from '@/models/quiz';
+import { canQuiz, type QuizSource } from '@/models/quiz';
+import { planLessons } from '@/models/quiz-scopes';
 import { toggleGroup } from '@/models/selection';
 
 export function QuizBuilderScreen(): ReactElement {
   const { catalog } = useServices();
-  const { builder, directions, quiz } = useMenus();
+  const { builder, quiz } = useMenus();
   const startQuiz = useStartQuiz();
-  const [{ quizDirection, quizCount }, changeSettings] = useSettings();
   const [source, setSource] = useState<QuizSource>('lessons');
   const [selected, setSelected] = useState<ReadonlySet<number>>(new Set());
-  const lessonIds = sortBy([...selected]);
+  const lessons = planLessons(catalog.lessons.filter((lesson) => selected.has(lesson.id)));
   const sizes = {
-    lessons: catalog.wordIdsIn(lessonIds).length,
+    lessons: lessons.wordIds.length,
     marked: useListSize('marked'),
     favorites: useListSize('favorites'),
     difficult: useListSize('difficult'),
@@ -50,22 +48,7 @@ export function QuizBuilderScreen(): ReactElement {
             />
           ))}
         </Section>
-        <Section caption={builder.direction}>
-          <Pills
-            name={builder.direction}
-            options={DIRECTIONS}
-            value={quizDirection}
-            label={(direction) => directions[direction]}
-            onChange={(direction) => changeSettings({ quizDirection: direction })}
-          />
-        </Section>
-        <Section caption={builder.count}>
-          <CountPicker
-            asked={quizCount}
-            sourceSize={sizes[source]}
-            onChange={(count) => changeSettings({ quizCount: count })}
-          />
-        </Section>
+        <QuizOptions sourceSize={sizes[source]} />
       </Page>
       <Footer>
         {canStart ? null : <Hint>{quiz.tooFewWords}</Hint>}
@@ -73,7 +56,7 @@ export function QuizBuilderScreen(): ReactElement {
           look="filled"
           label={builder.start}
           disabled={!canStart}
-          onPress={() => startQuiz(source, source === 'lessons' ? lessonIds : [])}
+          onPress={() => startQuiz(source === 'lessons' ? lessons : source)}
         />
       </Footer>
     </Screen>

@@ -1,62 +1,70 @@
-// A quiz's score, its missed words, and what to do about them.
+// A round's score, its missed words, what it gained, and what to do next.
 
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { Gains } from '@/components/quiz/Gains';
+import { NextSteps } from '@/components/quiz/NextSteps';
+import { Standing } from '@/components/quiz/Standing';
 import { TagAllButton } from '@/components/quiz/TagAllButton';
-import { UnmarkOffer } from '@/components/quiz/UnmarkOffer';
 import { Screen } from '@/components/Screen';
-import { Button } from '@/components/ui/Button';
 import { Columns } from '@/components/ui/Columns';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { Footer } from '@/components/ui/Footer';
 import { Section } from '@/components/ui/Section';
 import { StatTile } from '@/components/ui/StatTile';
+import { UnmarkOffer } from '@/components/words/UnmarkOffer';
 import { WordList } from '@/components/words/WordList';
 import { useMenus } from '@/context/presentation-context';
+import { useRecords } from '@/hooks/use-records';
+import { useToday } from '@/hooks/use-today';
 import { percent } from '@/models/progress';
-import { planToRepeatMissed } from '@/models/quiz';
+import { missedIn } from '@/models/quiz';
+import { leftToLearn } from '@/models/rounds';
 import type { ScreenProps } from '@/navigation/routes';
 
-export function QuizResultScreen({ route, navigation }: ScreenProps<'QuizResult'>): ReactElement {
-  const { record, askedWordIds } = route.params;
-  const { source, correct, total, missedWordIds } = record;
-  const { result, quiz, done } = useMenus();
-  const hasMisses = missedWordIds.length > 0;
+export function QuizResultScreen({ route }: ScreenProps<'QuizResult'>): ReactElement {
+  const { plan, answers } = route.params;
+  const { result, quiz } = useMenus();
+  const missedIds = missedIn(answers);
+  const end = { plan, missedIds };
+  const leftIds = leftToLearn(
+    end,
+    useRecords((records) => records),
+    useToday(),
+  );
+  const correct = answers.length - missedIds.length;
+  const isMarkedQuiz = plan.source === 'marked';
 
   const header = (
-    <View className="gap-2.5">
+    <View className="gap-2 pb-1">
       <Columns>
-        <StatTile figure={`${correct}/${total}`} caption={result.score} />
-        <StatTile figure={`${percent(correct, total)}%`} caption={quiz.correct} tone="brand" />
+        <StatTile figure={`${correct}/${answers.length}`} caption={result.score} />
+        <StatTile figure={`${percent(correct, answers.length)}%`} caption={quiz.correct} tone="brand" />
       </Columns>
-      {source === 'marked' ? <UnmarkOffer wordIds={askedWordIds} /> : null}
-      {hasMisses ? (
-        <Section caption={result.missed}>
-          {source === 'marked' ? null : <TagAllButton tag="marked" wordIds={missedWordIds} />}
-          <TagAllButton tag="favorite" wordIds={missedWordIds} />
-        </Section>
-      ) : (
-        <EmptyState icon={{ name: 'tick', color: 'good' }} message={result.noneMissed} />
-      )}
+      <Standing plan={plan} leftCount={leftIds.length} isPerfect={missedIds.length === 0} />
+      {missedIds.length > 0 ? (
+        <Section
+          caption={result.missed}
+          actions={
+            <>
+              {isMarkedQuiz ? null : <TagAllButton tag="marked" wordIds={missedIds} />}
+              <TagAllButton tag="favorite" wordIds={missedIds} />
+            </>
+          }
+        />
+      ) : null}
+    </View>
+  );
+  const footer = (
+    <View className={missedIds.length > 0 ? 'pt-2' : ''}>
+      {isMarkedQuiz ? <UnmarkOffer wordIds={plan.wordIds} /> : null}
+      <Gains {...route.params} />
     </View>
   );
 
   return (
     <Screen title={result.title} leading={null}>
-      <WordList showsLesson wordIds={missedWordIds} header={header} />
-      <Footer>
-        <Columns>
-          <Button look={hasMisses ? 'outlined' : 'filled'} label={done} onPress={() => navigation.goBack()} />
-          {hasMisses ? (
-            <Button
-              look="filled"
-              label={result.repeatMissed}
-              onPress={() => navigation.replace('Quiz', planToRepeatMissed(record))}
-            />
-          ) : null}
-        </Columns>
-      </Footer>
+      <WordList showsLesson showsRun={isMarkedQuiz} wordIds={missedIds} header={header} footer={footer} />
+      <NextSteps end={end} leftIds={leftIds} />
     </Screen>
   );
 }

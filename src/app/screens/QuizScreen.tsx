@@ -1,6 +1,7 @@
 // A quiz, one question at a time.
 
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { QuestionPage } from '@/components/quiz/QuestionPage';
 import { VerdictAnnouncement } from '@/components/quiz/VerdictAnnouncement';
@@ -8,22 +9,25 @@ import { Screen } from '@/components/Screen';
 import { Button } from '@/components/ui/Button';
 import { Footer } from '@/components/ui/Footer';
 import { IconButton } from '@/components/ui/IconButton';
+import { ProgressBar } from '@/components/ui/ProgressBar';
 import { useMenus } from '@/context/presentation-context';
 import { useQuizSession } from '@/hooks/use-quiz-session';
 import { useAutoplay } from '@/hooks/use-speaker';
+import { DIRECTION_RULES } from '@/models/directions';
+import { percent } from '@/models/progress';
 import { currentQuestion, isRetry, placeInRound } from '@/models/quiz-session';
 import type { ScreenProps } from '@/navigation/routes';
 
 export function QuizScreen({ route, navigation }: ScreenProps<'Quiz'>): ReactElement {
-  const { direction } = route.params;
+  const rules = DIRECTION_RULES[route.params.direction];
   const menus = useMenus();
   const { session, send, pause } = useQuizSession(route.params);
-  const { step, picked } = session;
-  const { word } = currentQuestion(session);
+  const { step, reply } = session;
+  const { word, form } = currentQuestion(session);
   const { place, size } = placeInRound(session);
-  // The verdict on the choices is drawn first. All else that an answer changes follows a moment later.
-  const isAnswered = useDeferredValue(picked) === picked && picked !== null;
-  useAutoplay(isAnswered || direction === 'audio2tr' ? word.audioFile : null, `${step} ${isAnswered}`);
+  const isAnswered = reply !== null;
+  const isHeard = isAnswered || rules.sound === 'byItself';
+  useAutoplay(isHeard ? (form ?? word).audioFile : null, `${step} ${isAnswered}`);
 
   return (
     <Screen
@@ -31,22 +35,33 @@ export function QuizScreen({ route, navigation }: ScreenProps<'Quiz'>): ReactEle
       leading={<IconButton icon="close" label={menus.quiz.exit} onPress={() => navigation.goBack()} />}
       trailing={<IconButton icon="pause" label={menus.quiz.pause} onPress={pause} />}
     >
+      <View className="px-4 pt-2.5">
+        <ProgressBar isMoving percent={percent(place, size)} />
+      </View>
       <QuestionPage
         key={step}
         session={session}
-        direction={direction}
-        isAnswered={isAnswered}
+        rules={rules}
         onPick={(choice) => send({ type: 'pick', step, choice })}
       />
-      <VerdictAnnouncement answer={word} picked={picked} />
+      <VerdictAnnouncement session={session} />
       <Footer>
-        <Button
-          testID="quiz-next"
-          look="filled"
-          label={menus.next}
-          disabled={!isAnswered}
-          onPress={() => send({ type: 'next', step })}
-        />
+        <View className="flex-row flex-wrap gap-2">
+          <Button
+            testID="quiz-dont-know"
+            label={menus.quiz.dontKnow}
+            disabled={isAnswered}
+            onPress={() => send({ type: 'pick', step, choice: null })}
+          />
+          <Button
+            testID="quiz-next"
+            look="filled"
+            className="grow-99"
+            label={menus.next}
+            disabled={!isAnswered}
+            onPress={() => send({ type: 'next', step })}
+          />
+        </View>
       </Footer>
     </Screen>
   );

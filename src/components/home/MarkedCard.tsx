@@ -3,53 +3,75 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useMenus } from '@/context/presentation-context';
-import { useListSize, useSettings } from '@/hooks/use-records';
+import { useMenus, useTypography } from '@/context/presentation-context';
+import { useServices } from '@/context/services-context';
+import { useLoaded } from '@/hooks/use-loaded';
+import { useListSize, useWordStates } from '@/hooks/use-records';
 import { useStartQuiz } from '@/hooks/use-start-quiz';
-import { canQuiz, questionCount } from '@/models/quiz';
+import { canQuiz, MIN_SOURCE_WORDS } from '@/models/quiz';
+import { sortedWordIds } from '@/models/word-lists';
 import { useStack } from '@/navigation/routes';
 
+import { ArabicText } from '../ArabicText';
 import { LIST_ICONS } from '../list-icons';
 import { Button } from '../ui/Button';
-import { Hint } from '../ui/Hint';
+import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Label } from '../ui/Label';
 import { Tappable } from '../ui/Tappable';
+
+const MOST_SHOWN = 4;
+
+/** One line high from the start. A word that does not fit wraps out of sight, and is never cut in half. */
+function LatestMarked(): ReactElement {
+  const { catalog, lexicon } = useServices();
+  const words = useLoaded(lexicon);
+  const states = useWordStates();
+  const height = useTypography().arabic.inline.lineHeight;
+  const latest = words
+    ? sortedWordIds(states, 'marked', 'date', catalog.wordIds).slice(0, MOST_SHOWN).map(words.word)
+    : [];
+  return (
+    <View aria-hidden className="-mt-2 flex-row-reverse flex-wrap gap-x-5 overflow-hidden" style={{ height }}>
+      {latest.map(({ id, arabic }) => (
+        <ArabicText key={id} size="inline" numberOfLines={1} className="shrink">
+          {arabic}
+        </ArabicText>
+      ))}
+    </View>
+  );
+}
 
 export function MarkedCard(): ReactElement {
   const menus = useMenus();
   const stack = useStack();
   const startQuiz = useStartQuiz();
-  const [{ quizCount, quizDirection }] = useSettings();
   const size = useListSize('marked');
-  const summary = `${menus.questions(questionCount(quizCount, size))} · ${menus.directions[quizDirection]}`;
+  const isReady = canQuiz(size);
 
   return (
-    <View testID="marked-card" className="gap-2 rounded-card border border-brand bg-surface px-3.5 pb-3 pt-1">
-      <Tappable
-        className="flex-row items-center gap-2"
-        onPress={() => stack.navigate('WordList', { kind: 'marked' })}
-      >
-        <Icon {...LIST_ICONS.marked} />
-        <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
-          <Label size="title" className="shrink font-bold">
-            {menus.sources.marked}
-          </Label>
-          <Label size="caption" tone="soft">
-            {menus.words(size)}
-          </Label>
+    <Card testID="marked-card" className={isReady ? 'px-3.5 pb-3' : 'px-3.5'}>
+      <Tappable onPress={() => stack.navigate('WordList', { kind: 'marked' })}>
+        <View className="flex-row items-center gap-2 py-2">
+          <Icon {...LIST_ICONS.marked} />
+          <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
+            <Label className="shrink font-bold">{menus.sources.marked}</Label>
+            <Label size="caption" tone="soft">
+              {menus.words(size)}
+            </Label>
+            {isReady ? null : (
+              <Label size="caption" tone="soft" className="w-full">
+                {menus.today.flagMore(MIN_SOURCE_WORDS - size, size === 0)}
+              </Label>
+            )}
+          </View>
+          <Icon name="forward" color="soft" size={20} />
         </View>
-        <Icon name="forward" color="soft" size={20} />
+        {isReady ? <LatestMarked /> : null}
       </Tappable>
-      <Button
-        testID="marked-quiz-start"
-        look="filled"
-        label={menus.quiz.marked}
-        disabled={!canQuiz(size)}
-        onPress={() => startQuiz('marked')}
-      />
-      <Hint>{canQuiz(size) ? summary : menus.quiz.tooFewWords}</Hint>
-      {size === 0 ? <Hint>{menus.list.empty.marked}</Hint> : null}
-    </View>
+      {isReady ? (
+        <Button testID="marked-quiz-start" label={menus.quiz.marked} onPress={() => startQuiz('marked')} />
+      ) : null}
+    </Card>
   );
 }

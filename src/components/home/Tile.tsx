@@ -1,30 +1,21 @@
 // An entry tile on Home.
 
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
+import { TappableCard } from '../ui/Card';
 import { Icon } from '../ui/Icon';
-import type { IconProps } from '../ui/icon-names';
+import type { IconName } from '../ui/icon-names';
 import { Label } from '../ui/Label';
-import { Tappable } from '../ui/Tappable';
 
-type TileProps = { icon: IconProps; title: string; detail?: string; onPress: () => void };
+type TileProps = { icon: IconName; title: string; onPress: () => void };
 
-export function Tile({ icon, title, detail, onPress }: TileProps): ReactElement {
+export function Tile({ icon, title, onPress }: TileProps): ReactElement {
   return (
-    <Tappable
-      className="min-h-14 grow flex-row items-center gap-2 rounded-card bg-surface px-2.5 py-2"
-      onPress={onPress}
-    >
-      <Icon {...icon} />
-      <View className="flex-1">
-        <Label className="font-bold">{title}</Label>
-        {detail ? (
-          <Label size="caption" tone="soft">
-            {detail}
-          </Label>
-        ) : null}
-      </View>
-    </Tappable>
+    <TappableCard className="grow items-center justify-center py-1.5" onPress={onPress}>
+      <Icon name={icon} color="brand" size={22} />
+      <Label size="caption" className="text-center font-bold">
+        {title}
+      </Label>
+    </TappableCard>
   );
 }

@@ -1,12 +1,12 @@
 // The builder's number of questions: a stepper, and shortcuts up to the most there can be.
 
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { useMenus } from '@/context/presentation-context';
 import { countChoices, MIN_ASKED } from '@/models/quiz';
 
 import { Announcement } from '../ui/Announcement';
+import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { Label } from '../ui/Label';
 import { Pills } from '../ui/Pills';
@@ -25,7 +25,7 @@ export function CountPicker({ asked, sourceSize, onChange }: CountPickerProps): 
 
   return (
     <>
-      <View className="flex-row items-center justify-between rounded-card bg-surface p-1">
+      <Card className="flex-row items-center justify-between px-1">
         <IconButton
           icon="minus"
           color="brand"
@@ -44,13 +44,13 @@ export function CountPicker({ asked, sourceSize, onChange }: CountPickerProps): 
           onPress={() => stepTo(count + 1)}
         />
         <Announcement message={announced} />
-      </View>
+      </Card>
       <Pills
         name={builder.count}
         options={shortcuts}
         value={count}
         label={(option) => (option === sourceSize ? builder.all(option) : String(option))}
-        onChange={(option) => onChange(Math.max(option, MIN_ASKED))}
+        onChange={onChange}
       />
     </>
   );

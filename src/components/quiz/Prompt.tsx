@@ -3,61 +3,90 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useIsClipBroken } from '@/hooks/use-speaker';
-import type { Word } from '@/models/content';
-import type { Direction } from '@/models/quiz';
+import { useMenus, useTypography } from '@/context/presentation-context';
+import { useIsShort } from '@/hooks/use-is-cramped';
+import { useClip } from '@/hooks/use-speaker';
+import type { DirectionRules } from '@/models/directions';
+import type { Question } from '@/models/quiz';
 
+import { Card } from '../ui/Card';
+import { Hint } from '../ui/Hint';
 import { Icon } from '../ui/Icon';
-import { ListenButtons } from '../words/ListenButtons';
+import { IconButton } from '../ui/IconButton';
+import { FormChip, OtherFormChip } from '../words/FormChip';
 import { SpeakerButton } from '../words/SpeakerButton';
 import { TagToggle } from '../words/TagToggle';
 import { Transliteration } from '../words/Transliteration';
 import { WordHero } from '../words/WordHero';
 import { WordMeaning } from '../words/WordMeaning';
 
-type PromptProps = { word: Word; direction: Direction; isAnswered: boolean };
+type PromptProps = { question: Question; rules: DirectionRules; isAnswered: boolean };
 
-function Cue({ word, direction, isAnswered }: PromptProps): ReactElement {
-  const isClipBroken = useIsClipBroken(word.audioFile);
-  if (direction === 'tr2ar') {
+function Cue({ question: { word, form }, rules, isAnswered }: PromptProps): ReactElement {
+  const { arabic, audioFile } = form ?? word;
+  const isShort = useIsShort();
+  const { hasFailed } = useClip(audioFile);
+  const { lineHeight } = useTypography().arabic[isShort ? 'phrase' : 'hero'];
+  if (rules.prompt === 'meaning') {
     return (
-      <View className="py-3">
-        <WordMeaning word={word} />
-      </View>
+      <WordMeaning
+        word={word}
+        size={isShort ? 'title' : 'heading'}
+        className="pt-2 text-center font-medium"
+      />
     );
   }
-  if (direction === 'audio2tr' && !isAnswered && !isClipBroken) {
+  if (rules.prompt === 'sound' && !isAnswered && !hasFailed) {
     return (
-      <View className="items-center">
+      <View className="items-center justify-center" style={{ height: lineHeight }}>
         <Icon name="listening" color="brand" size={64} />
       </View>
     );
   }
-  return <WordHero arabic={word.arabic} />;
+  return <WordHero arabic={arabic} isSmaller={isShort} />;
+}
+
+/** How the asked form sounds, beside the word's other one. */
+function Forms({ word, form }: Question): ReactElement {
+  const { formOf } = useMenus().word;
+  return (
+    <>
+      <Transliteration size="body" className="shrink text-center">
+        {(form ?? word).transliteration}
+      </Transliteration>
+      {form ? <FormChip form={word} caption={formOf[form.kind]} /> : <OtherFormChip word={word} />}
+    </>
+  );
 }
 
 export function Prompt(props: PromptProps): ReactElement {
-  const { word, direction, isAnswered } = props;
-  const hasSpeaker = direction === 'ar2tr' || (direction === 'tr2ar' && isAnswered);
+  const { question, rules, isAnswered } = props;
+  const { word, form } = question;
+  const { audioFile } = form ?? word;
+  const { formNames, slowly } = useMenus().word;
+  const { hasFailed, playSlowly } = useClip(audioFile);
+  const minHeight = useTypography().arabic.inline.lineHeight;
   return (
-    <View className="rounded-card bg-surface px-3.5">
-      <View testID="quiz-prompt" className="min-h-30 justify-center">
+    <Card className="grow justify-center px-3.5">
+      {form ? <Hint>{formNames[form.kind]}</Hint> : null}
+      <View testID="quiz-prompt">
         <Cue {...props} />
       </View>
-      {/* A blank line and an empty slot hold the places, so that nothing moves with the answer. */}
-      <Transliteration isLarge>{isAnswered ? word.transliteration : '\u00a0'}</Transliteration>
-      {direction === 'audio2tr' ? (
-        <View className="pt-2">
-          <ListenButtons audioFile={word.audioFile} />
-        </View>
-      ) : null}
-      <View className="flex-row justify-center">
-        <TagToggle tag="favorite" wordId={word.id} />
-        <TagToggle tag="marked" wordId={word.id} />
-        {direction === 'audio2tr' ? null : (
-          <View className="w-11">{hasSpeaker ? <SpeakerButton audioFile={word.audioFile} /> : null}</View>
-        )}
+      {/* Both rows keep their height while they are empty, so that nothing moves with the answer. */}
+      <View
+        className="flex-row flex-wrap content-center items-center justify-center gap-x-3"
+        style={{ minHeight }}
+      >
+        {isAnswered ? <Forms {...question} /> : null}
       </View>
-    </View>
+      <View className="h-11 flex-row justify-center">
+        {isAnswered ? <TagToggle tag="favorite" wordId={word.id} /> : null}
+        {isAnswered || rules.sound !== 'never' ? <SpeakerButton audioFile={audioFile} /> : null}
+        {rules.prompt === 'sound' ? (
+          <IconButton icon="slow" color="brand" label={slowly} disabled={hasFailed} onPress={playSlowly} />
+        ) : null}
+        {isAnswered ? <TagToggle tag="marked" wordId={word.id} /> : null}
+      </View>
+    </Card>
   );
 }

@@ -7,7 +7,7 @@ import { useChangeWords } from '@/hooks/use-change-words';
 import { useRecords } from '@/hooks/use-records';
 import { tagged, type Tag } from '@/models/word-state';
 
-import { Button } from '../ui/Button';
+import { Chip } from '../ui/Chip';
 import { TAG_LOOKS } from '../words/TagToggle';
 
 export function TagAllButton({ tag, wordIds }: { tag: Tag; wordIds: readonly string[] }): ReactElement {
@@ -15,7 +15,7 @@ export function TagAllButton({ tag, wordIds }: { tag: Tag; wordIds: readonly str
   const changeWords = useChangeWords();
   const isDone = useRecords(({ wordStates }) => wordIds.every((wordId) => wordStates.get(wordId)?.[tag]));
   return (
-    <Button
+    <Chip
       icon={TAG_LOOKS[tag][isDone ? 'on' : 'off']}
       label={isDone ? result.allTagged[tag] : result.tagAll[tag]}
       disabled={isDone}

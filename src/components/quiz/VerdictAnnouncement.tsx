@@ -3,16 +3,16 @@
 import type { ReactElement } from 'react';
 
 import { useLang, useMenus } from '@/context/presentation-context';
-import type { Word } from '@/models/content';
 import { localize } from '@/models/language';
+import { currentQuestion, type Session } from '@/models/quiz-session';
 
 import { Announcement } from '../ui/Announcement';
 
-type VerdictAnnouncementProps = { answer: Word; picked: Word | null };
-
-export function VerdictAnnouncement({ answer, picked }: VerdictAnnouncementProps): ReactElement {
+export function VerdictAnnouncement({ session }: { session: Session }): ReactElement {
   const { quiz } = useMenus();
-  const meaning = localize(answer.translations, useLang()).text;
-  const correction = `${quiz.wrong}. ${quiz.correctAnswer}: ${answer.transliteration}, ${meaning}`;
-  return <Announcement message={picked && (picked.id === answer.id ? quiz.correct : correction)} />;
+  const { reply } = session;
+  const { word, form } = currentQuestion(session);
+  const meaning = localize(word.translations, useLang()).text;
+  const correction = `${quiz.wrong}. ${quiz.correctAnswer}: ${(form ?? word).transliteration}, ${meaning}`;
+  return <Announcement message={reply && (reply.choice === word ? quiz.correct : correction)} />;
 }
