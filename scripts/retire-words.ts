@@ -6,10 +6,10 @@ import { parseArgs } from 'node:util';
 import { placesIn } from './audio/inventory';
 import { buildCourse, describeCourse } from './content/build';
 import { ASSETS_DIR } from './content/course-files';
-import { stopOnFaults } from './content/fault';
+import { readLastBuild } from './content/read-course';
 import { removeClips } from './content/remove-clips';
 import { planRetirement } from './content/retire';
-import { CONTENT_DIR, loadTables, readingFaults } from './content/tables';
+import { CONTENT_DIR, loadTables } from './content/tables';
 import { runCommand } from './shared/run-command';
 import { writeFiles } from './shared/write-files';
 
@@ -25,9 +25,7 @@ runCommand(() => {
   }
   const folders = { from: join(values.root, CONTENT_DIR), to: join(values.root, ASSETS_DIR) };
   const tables = loadTables(folders.from);
-  stopOnFaults(readingFaults(tables));
-
-  const { word, texts } = planRetirement(tables, id, values.into);
+  const { word, texts } = planRetirement(tables, id, values.into, readLastBuild(folders.to));
   for (const [file, text] of Object.entries(texts)) {
     writeFiles(dirname(file), { [basename(file)]: text });
   }

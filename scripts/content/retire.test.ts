@@ -28,7 +28,7 @@ const retired = (...pairs) => ({
   'retired-ids.tsv': tsv(COLUMNS.retired, ...pairs.map(([id, heir]) => [id, 'دَارٌ', 'abode', heir])),
 });
 const plan = (files, id, heir) =>
-  withCourse({ ...course, ...files }, (dir) => planRetirement(loadTables(dir), id, heir));
+  withCourse({ ...course, ...files }, (dir) => planRetirement(loadTables(dir), id, heir, courseOf(course)));
 
 describe('npm run content:retire', () => {
   const withProject = (action) => {
@@ -91,6 +91,14 @@ test.each([
   ['w0002', 'w0009', '--into w0009 is retired'],
 ])('%s is not retired into %s', (id, heir, cause) => {
   expect(() => plan(retired(['w0009', '']), id, heir)).toThrow(cause);
+});
+
+test.each([
+  ['the column en has shifted', lessonTable({ ...house, en: 'home' }, { ...home, en: 'house' })],
+  ['w0002 is already at', lessonTable(house, home, { ...home, en: 'station' })],
+  ['the row has 2 cells', `${lessonTable(house)}w0002\tمَنْزِلٌ\n`],
+])('no row is taken out of a table in which %s', (cause, table) => {
+  expect(() => plan({ [LESSON]: table }, 'w0002')).toThrow(cause);
 });
 
 test('the word of an example verb is not retired', () => {

@@ -3,10 +3,12 @@
 import sortBy from 'lodash/sortBy';
 import unionBy from 'lodash/unionBy';
 
-import { describePlace } from './fault';
+import { checkShifts } from './check-shifts';
+import type { Course } from './course';
+import { describePlace, type Fault, findRepeats, stopOnFaults } from './fault';
 import { idsOf } from './retired-ids';
 import { toTableText } from './table-line';
-import { type CellsOf, COLUMNS, rowsOf, type TableOf, type Tables } from './tables';
+import { type CellsOf, COLUMNS, readingFaults, rowsOf, type TableOf, type Tables } from './tables';
 
 export type Retirement = {
   word: CellsOf<'retired'>;
@@ -50,8 +52,23 @@ function withoutRows({ text, rows }: TableOf<'entries'>, id: string): string {
     .join('\n');
 }
 
+/** In such a table, the row that goes could hold the cells of another word. */
+function findUnsafeRows(tables: Tables, id: string, built: Course | undefined): Fault[] {
+  const ownRows = rowsOf(tables.entries).filter(({ cells }) => cells.word_id === id);
+  return [
+    ...readingFaults(tables),
+    ...findRepeats(
+      ownRows,
+      () => id,
+      () => `word_id ${id}`,
+    ),
+    ...(built ? checkShifts(tables, built) : []),
+  ];
+}
+
 /** Throws if the id cannot be retired. An id that is already retired may be given another heir. */
-export function planRetirement(tables: Tables, id: string, heir?: string): Retirement {
+export function planRetirement(tables: Tables, id: string, heir?: string, built?: Course): Retirement {
+  stopOnFaults(findUnsafeRows(tables, id, built));
   if (heir !== undefined) {
     checkHeir(tables, id, heir);
   }
