@@ -11,7 +11,7 @@ export const de: Menus = {
   cancel: 'Abbrechen',
   done: 'Fertig',
   next: 'Weiter',
-  previous: 'Voriges Wort',
+  previous: 'Vorheriges Wort',
   undo: 'Rückgängig',
   loading: 'Wird geladen',
 
@@ -23,7 +23,7 @@ export const de: Menus = {
   shortKnownOf: (known, total) => `${known} von ${total} gelernt`,
   partOf: (part, count) => `Teil ${part} von ${count}`,
   reviewLesson: 'Wiederholung: keine neuen Wörter',
-  reviewHint: 'Diese Lektion wiederholt frühere Wörter. Ihr Quiz umfasst das Buch bis hierher.',
+  reviewHint: 'In dieser Lektion wird wiederholt. Das Quiz umfasst die bisherigen Wörter des Buchs.',
 
   today: {
     start: 'Erste Lektion beginnen',
@@ -41,9 +41,9 @@ export const de: Menus = {
     listen: 'Anhören',
     slowly: 'Langsam',
     forms: 'Formen',
-    formNames: { plural: 'Plural', present: 'Gegenwart' },
+    formNames: { plural: 'Plural', present: 'Gegenwart (Präsens)' },
     shortFormNames: { plural: 'Pl.', present: 'Präs.' },
-    formOf: { plural: 'Plural von', present: 'Gegenwart von' },
+    formOf: { plural: 'Plural von', present: 'Präsens von' },
     run: (run, full) => `${run} von ${full} in Folge richtig`,
     taughtIn: 'Eingeführt in',
     pos: {
@@ -58,15 +58,15 @@ export const de: Menus = {
   list: {
     playAll: 'Alle abspielen',
     stop: 'Stopp',
-    hideTranslations: 'Übersetzung aus',
-    showTranslations: 'Übersetzung ein',
+    hideTranslations: 'Deutsch abdecken',
+    showTranslations: 'Deutsch zeigen',
     tapToReveal: 'Zum Aufdecken tippen',
     sortBy: { lesson: 'Nach Lektion sortieren', date: 'Nach Datum sortieren' },
     orders: { lesson: 'nach Lektion', date: 'neueste zuerst' },
     remove: 'Aus den schwierigen Wörtern entfernen',
     empty: {
       favorites: 'Noch keine Wörter – tippe bei einem Wort auf den Stern.',
-      marked: 'Noch keine Wörter – tippe bei einem Wort auf die Flagge.',
+      marked: 'Noch keine Wörter – tippe bei einem Wort auf das Fähnchen.',
       difficult: 'Noch keine Wörter – was du zweimal falsch beantwortest, erscheint hier.',
     },
   },
@@ -85,7 +85,7 @@ export const de: Menus = {
     field: 'Arabisch oder Deutsch',
     clear: 'Eingabe löschen',
     hint: 'Gib ein Wort ein: auf Arabisch, mit oder ohne Vokalzeichen, in Umschrift oder auf Deutsch.',
-    noMatch: 'Kein Wort des Kurses passt. Versuch es mit weniger Buchstaben.',
+    noMatch: 'Kein passendes Wort im Kurs gefunden. Versuch es mit weniger Buchstaben.',
   },
 
   sources: {
@@ -126,7 +126,8 @@ export const de: Menus = {
     pause: 'Pause',
     pauseTitle: 'Quiz pausiert',
     resume: 'Fortsetzen',
-    exitDiscards: 'Wenn du das Quiz beendest, werden seine Antworten verworfen. Sterne und Flaggen bleiben.',
+    exitDiscards:
+      'Wenn du das Quiz beendest, werden deine Antworten verworfen. Sterne und Fähnchen bleiben erhalten.',
     exitKeeps: 'Alle Fragen sind beantwortet. Wenn du das Quiz beendest, siehst du dein Ergebnis.',
   },
 
@@ -134,9 +135,9 @@ export const de: Menus = {
     title: 'Ergebnis',
     score: 'Punkte',
     missed: 'Fehler',
-    noneMissed: 'Kein Fehler. Gut gemacht!',
-    repeatMissed: 'Fehler wiederholen',
-    tagAll: { favorite: 'Alle zu den Favoriten', marked: 'Alle markieren' },
+    noneMissed: 'Alles richtig. Gut gemacht!',
+    repeatMissed: 'Fehler erneut abfragen',
+    tagAll: { favorite: 'Alle in die Favoriten', marked: 'Alle markieren' },
     allTagged: { favorite: 'Alle in den Favoriten', marked: 'Alle markiert' },
     nowKnown: 'Neu gelernt',
     answeredRight: 'Richtig beantwortet',
@@ -195,9 +196,9 @@ export const de: Menus = {
     data: 'Deine Daten',
     resetProgress: 'Fortschritt zurücksetzen',
     resetProgressWarning:
-      'Gelernte und schwierige Wörter sowie der Quizverlauf werden gelöscht. Favoriten und Markierungen bleiben.',
+      'Dein Lernstand, die Liste der schwierigen Wörter und der Quizverlauf werden gelöscht. Favoriten und Markierungen bleiben erhalten.',
     clearTags: 'Favoriten und Markierungen löschen',
-    clearTagsWarning: 'Alle Sterne und Flaggen werden entfernt. Dein Fortschritt bleibt.',
+    clearTagsWarning: 'Alle Sterne und Fähnchen werden entfernt. Dein Fortschritt bleibt erhalten.',
     about: 'Über die App',
   },
 
@@ -224,7 +225,7 @@ export const de: Menus = {
     unreadSave:
       'Dein Fortschritt ließ sich nicht lesen, deshalb wird nichts gespeichert. Er ist nicht verloren: Starte die App neu.',
     restoredSave:
-      'Dein gespeicherter Fortschritt war beschädigt, deshalb wurde eine ältere Kopie geöffnet. Die letzten Änderungen fehlen vielleicht.',
+      'Dein gespeicherter Fortschritt war beschädigt, deshalb wurde eine ältere Kopie geöffnet. Die letzten Änderungen fehlen möglicherweise.',
     damagedSave:
       'Dein gespeicherter Fortschritt war beschädigt und ließ sich nicht öffnen. Die App beginnt von vorn.',
     removedFromDifficult: 'Aus den schwierigen Wörtern entfernt',

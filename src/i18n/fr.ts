@@ -22,8 +22,8 @@ export const fr: Menus = {
   knownOf: (known, total) => `${known} ${frenchForm(known, 'mot acquis', 'mots acquis')} sur ${total}`,
   shortKnownOf: (known, total) => `${known} acquis sur ${total}`,
   partOf: (part, count) => `Partie ${part} sur ${count}`,
-  reviewLesson: 'Révision\u00a0: aucun mot nouveau',
-  reviewHint: 'Cette leçon reprend des mots déjà vus. Son quiz porte sur le livre jusqu’ici.',
+  reviewLesson: 'Révision\u00a0: aucun nouveau mot',
+  reviewHint: 'Cette leçon reprend des mots déjà vus. Son quiz porte sur les leçons précédentes du livre.',
 
   today: {
     start: 'Commencer la première leçon',
@@ -31,7 +31,7 @@ export const fr: Menus = {
     review: (count) => `Réviser ${count} ${frenchForm(count, 'mot', 'mots')}`,
     courseKnown: 'Vous connaissez tous les mots du cours.',
     flagMore: (count, isFirst) =>
-      `Marquez ${isFirst ? '' : 'encore '}${count} ${frenchForm(count, 'mot', 'mots')} pour un quiz.`,
+      `Marquez ${isFirst ? '' : 'encore '}${count} ${frenchForm(count, 'mot', 'mots')} pour lancer un quiz.`,
   },
 
   word: {
@@ -45,15 +45,15 @@ export const fr: Menus = {
     shortFormNames: { plural: 'plur.', present: 'prés.' },
     formOf: { plural: 'pluriel de', present: 'présent de' },
     run: (run, full) => `Bonnes réponses de suite\u00a0: ${run} sur ${full}`,
-    taughtIn: 'Vu dans',
+    taughtIn: 'Enseigné dans',
     pos: { noun: 'Nom', verb: 'Verbe', particle: 'Mot-outil', adjective: 'Adjectif', phrase: 'Expression' },
   },
 
   list: {
     playAll: 'Tout écouter',
     stop: 'Arrêter',
-    hideTranslations: 'Sans traduction',
-    showTranslations: 'Avec traduction',
+    hideTranslations: 'Cacher le français',
+    showTranslations: 'Voir le français',
     tapToReveal: 'Touchez pour voir',
     sortBy: { lesson: 'Trier par leçon', date: 'Trier par date d’ajout' },
     orders: { lesson: 'par leçon', date: 'par date d’ajout' },
@@ -102,7 +102,7 @@ export const fr: Menus = {
     thisLesson: 'Quiz de la leçon',
     thisPart: 'Quiz de la partie',
     upToLesson: (number) => `Quiz des leçons 1 à ${number}`,
-    options: 'Sens et nombre de questions',
+    options: 'Sens de traduction et nombre de questions',
     marked: 'Quiz des mots marqués',
     tooFewWords: 'Il faut au moins 4 mots',
     retry: 'Second essai',
@@ -116,8 +116,9 @@ export const fr: Menus = {
     pauseTitle: 'Quiz en pause',
     resume: 'Reprendre',
     exitDiscards:
-      'Si vous quittez, les réponses de ce quiz seront effacées. Les étoiles et les drapeaux sont conservés.',
-    exitKeeps: 'Vous avez répondu à toutes les questions. Si vous quittez, vous verrez votre résultat.',
+      'Si vous quittez le quiz, vos réponses seront effacées. Les étoiles et les drapeaux seront conservés.',
+    exitKeeps:
+      'Vous avez répondu à toutes les questions. Si vous quittez le quiz, vous verrez votre résultat.',
   },
 
   result: {
@@ -125,10 +126,10 @@ export const fr: Menus = {
     score: 'Score',
     missed: 'Erreurs',
     noneMissed: 'Aucune erreur. Bravo\u00a0!',
-    repeatMissed: 'Revoir les erreurs',
-    tagAll: { favorite: 'Ajouter les erreurs aux favoris', marked: 'Marquer toutes les erreurs' },
-    allTagged: { favorite: 'Tous en favoris', marked: 'Tous marqués' },
-    nowKnown: 'Désormais acquis',
+    repeatMissed: 'Retravailler les erreurs',
+    tagAll: { favorite: 'Tout mettre en favoris', marked: 'Tout marquer' },
+    allTagged: { favorite: 'Tout est en favoris', marked: 'Tout est marqué' },
+    nowKnown: 'Nouveaux mots acquis',
     answeredRight: 'Bonnes réponses',
     left: (count) => `Encore ${count} ${frenchForm(count, 'mot', 'mots')} à apprendre.`,
     noneLeft: 'Plus aucun mot à apprendre ici.',
@@ -145,11 +146,11 @@ export const fr: Menus = {
 
   cards: {
     title: 'Cartes',
-    flip: 'Retourner',
+    flip: 'Retourner la carte',
     again: 'À revoir',
     knewIt: 'Je savais',
     left: (count) => `${count} ${frenchForm(count, 'carte restante', 'cartes restantes')}`,
-    hint: 'Glissez à droite si vous saviez, à gauche pour revoir.',
+    hint: 'Balayez à droite si vous saviez le mot, à gauche pour le revoir.',
   },
 
   conjugation: {
@@ -185,10 +186,10 @@ export const fr: Menus = {
     data: 'Vos données',
     resetProgress: 'Réinitialiser la progression',
     resetProgressWarning:
-      'Les mots acquis, les mots difficiles et l’historique des quiz seront effacés. Les favoris et les marques sont conservés.',
+      'Les mots acquis, les mots difficiles et l’historique des quiz seront effacés. Les favoris et les marques seront conservés.',
     clearTags: 'Effacer les favoris et les marques',
     clearTagsWarning:
-      'Toutes les étoiles et tous les drapeaux seront retirés. Votre progression est conservée.',
+      'Toutes les étoiles et tous les drapeaux seront retirés. Votre progression sera conservée.',
     about: 'À propos',
   },
 
@@ -198,24 +199,24 @@ export const fr: Menus = {
     content:
       'Les entrées et les traductions sont rédigées par un modèle d’IA et n’ont pas été vérifiées par un enseignant. La voix est synthétique.',
     privacy:
-      'L’application fonctionne hors ligne et ne collecte rien. Votre progression est enregistrée sur cet appareil et disparaît si vous désinstallez l’application.',
+      'L’application fonctionne hors ligne et ne collecte aucune donnée. Votre progression est enregistrée sur cet appareil et disparaît si vous désinstallez l’application.',
     voice: 'Voix',
     recordings: 'Entraînée sur',
     font: 'Police arabe',
     wordLists: 'Mots par leçon, d’après les listes de',
-    dictionaries: 'Dictionnaires de contrôle',
+    dictionaries: 'Dictionnaires de référence',
   },
 
   notices: {
     audioUnavailable: 'Audio indisponible',
     saveFailed:
-      'Enregistrement impossible. Libérez de l’espace\u00a0; un nouvel essai aura lieu au prochain changement.',
+      'Enregistrement impossible. Libérez de l’espace\u00a0; un nouvel essai aura lieu à la prochaine modification.',
     newerSave:
       'Votre progression vient d’une version plus récente. Mettez l’application à jour\u00a0; d’ici là, rien n’est enregistré.',
     unreadSave:
       'Votre progression n’a pas pu être lue, et rien n’est enregistré. Elle n’est pas perdue\u00a0: relancez l’application.',
     restoredSave:
-      'Votre sauvegarde était endommagée\u00a0: une copie antérieure a été ouverte. Vos derniers changements peuvent manquer.',
+      'Votre sauvegarde était endommagée\u00a0: une copie antérieure a été ouverte. Il manque peut-être vos dernières modifications.',
     damagedSave:
       'Votre sauvegarde était endommagée et n’a pas pu être ouverte. L’application repart de zéro.',
     removedFromDifficult: 'Retiré des mots difficiles',

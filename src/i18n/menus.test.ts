@@ -17,7 +17,7 @@ const english = new Map(textsOf(MENUS.en));
 const COGNATES = {
   de: ['Pause', 'Plural', 'Quiz', 'System', 'Verb'],
   tr: [],
-  fr: ['7 questions', 'Correct', 'Pause', 'Questions', 'Quiz', 'Score'],
+  fr: ['Correct', 'Pause', 'Questions', 'Quiz', 'Score'],
   id: [],
 };
 
