@@ -26,6 +26,8 @@ runCommand(async () => {
   }
 
   const learner = new Learner(loadBundle(directory, platform), disk);
+  // The garbage of reading and compiling the bundle is not the app's.
+  globalThis.gc?.();
   const launchedAt = performance.now();
   await learner.launch();
   const idleMs = performance.now() - launchedAt;

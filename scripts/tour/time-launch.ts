@@ -15,11 +15,11 @@ export type LaunchTimes = {
   modulesBeforeHome: number;
 };
 
-const LIKE_HERMES = ['--jitless', '--no-expose-wasm', '--no-lazy', '--no-flush-bytecode'];
+const NODE_FLAGS = ['--jitless', '--no-expose-wasm', '--no-lazy', '--no-flush-bytecode', '--expose-gc'];
 
 /** Without a saved file, the learner has only picked a language. */
 export function timeLaunch(directory: string, platform: Platform, savedFile?: string): LaunchTimes {
   const command = [join(__dirname, 'print-times.ts'), directory, platform, ...(savedFile ? [savedFile] : [])];
-  const json = execFileSync(process.execPath, [...LIKE_HERMES, '--require', 'tsx/cjs', ...command]);
+  const json = execFileSync(process.execPath, [...NODE_FLAGS, '--require', 'tsx/cjs', ...command]);
   return JSON.parse(json.toString()) as LaunchTimes;
 }
