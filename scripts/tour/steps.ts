@@ -7,7 +7,7 @@ import escapeRegExp from 'lodash/escapeRegExp';
 import { en } from '../../src/i18n/en';
 import type { Target } from './find';
 import type { Learner } from './learner';
-import { assertStarStaysInItsRow } from './work-checks';
+import { assertHomeWaitedForNoOtherScreen, assertStarStaysInItsRow } from './work-checks';
 
 const HOME = 'book-card';
 const ARABIC = /\p{Script=Arabic}/u;
@@ -56,7 +56,7 @@ export const STEPS: Record<string, (learner: Learner) => Promise<void>> = {
   },
 
   async 'star a word, flag four and open one'(learner) {
-    await assertStarStaysInItsRow(learner, button(en.sources.favorites));
+    await assertStarStaysInItsRow(learner);
     for (const index of [0, 1, 2, 3]) {
       await learner.press('word-mark', index);
     }
@@ -109,6 +109,7 @@ export const STEPS: Record<string, (learner: Learner) => Promise<void>> = {
   async 'relaunch and find the progress'(learner) {
     learner.kill();
     await learner.launch();
+    assertHomeWaitedForNoOtherScreen(learner, HOME);
     const sizes = { [en.sources.marked]: 4, [en.sources.favorites]: 1, [en.sources.difficult]: 3 };
     for (const [title, size] of Object.entries(sizes)) {
       await visit(learner, title);
