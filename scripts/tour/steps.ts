@@ -47,6 +47,12 @@ export const STEPS: Record<string, (learner: Learner) => Promise<void>> = {
     await learner.press(button(en.list.playAll));
     await learner.wait(10_000);
     assert(new Set(heard).size >= 3, 'Play all did not move on.');
+    await learner.press('player-pause');
+    assert.equal(wakeLocks.size, 0, 'The screen stays awake in a pause.');
+    await learner.press('player-pause');
+    await learner.press('player-next');
+    await learner.press('player-previous');
+    assert.equal(wakeLocks.size, 1, 'The screen may sleep while it plays.');
     await learner.switchApp('background');
     const heardCount = heard.length;
     await learner.wait(10_000);
@@ -81,7 +87,7 @@ export const STEPS: Record<string, (learner: Learner) => Promise<void>> = {
     await learner.press(button(en.cards.title));
     await learner.press(button(en.cards.flip));
     for (let swipes = 0; swipes < 8; swipes++) {
-      await learner.swipe({ name: ARABIC }, 'left');
+      await learner.swipe('flashcard', 'left');
     }
     await goHome(learner);
   },
@@ -94,6 +100,17 @@ export const STEPS: Record<string, (learner: Learner) => Promise<void>> = {
     await goHome(learner);
   },
 
+  async 'search for a word and hear it'(learner) {
+    const { heard } = learner.phone.effects;
+    await learner.press('search-open');
+    await learner.type('search-input', 'الكتاب');
+    learner.see({ name: 'book', inside: 'word-row' });
+    const heardCount = heard.length;
+    await learner.press('word-play');
+    assert.equal(heard.length, heardCount + 1);
+    await goHome(learner);
+  },
+
   async 'visit the other screens'(learner) {
     for (const title of [en.builder.title, en.conjugation.title]) {
       await visit(learner, title);
@@ -101,6 +118,8 @@ export const STEPS: Record<string, (learner: Learner) => Promise<void>> = {
     }
     await visit(learner, en.settings.title);
     await learner.press({ name: en.settings.themes.dark });
+    const isAndroid = learner.bundle.platform === 'android';
+    assert.equal(learner.phone.effects.navigationButtons, isAndroid ? 'light' : undefined);
     await learner.press(button(en.settings.clearTags));
     await learner.choose(en.cancel);
     await visit(learner, en.settings.about);
