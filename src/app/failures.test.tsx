@@ -3,6 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { en } from '@/i18n/en';
 import { MAIN_FILE } from '@/storage/save-file';
+import { changeAppState } from '@/testing/phone';
 import { lexicon, openLesson, press, renderApp, WORDS } from '@/testing/render-app';
 
 const flag = (word) => press(`${en.word.marked}: ${word.transliteration}`, 'switch');
@@ -33,18 +34,54 @@ test('the save file of a newer version is reported and left alone', async () => 
   expect([...files]).toEqual(newer);
 });
 
-test('a broken clip is reported, and only its button is disabled', async () => {
-  const { player } = await renderApp();
+describe('a clip that fails', () => {
   const listen = `${en.word.listen}: ${WORDS[0].transliteration}`;
-  player.fail(WORDS[0].audioFile);
-  await openLesson();
-  await press(listen);
-  expectNotice(en.notices.audioUnavailable);
-  expect(screen.getByRole('button', { disabled: true })).toHaveAccessibleName(listen);
+
+  async function failOnce() {
+    const { player } = await renderApp();
+    player.fail(WORDS[0].audioFile);
+    await openLesson();
+    await press(listen);
+    player.mend();
+    return player;
+  }
+
+  async function leaveAndReturn() {
+    await press(/^house/);
+    await press(en.back);
+  }
+
+  async function visitBackground() {
+    await changeAppState('background');
+    await changeAppState('active');
+  }
+
+  test('is reported, and only its button is disabled', async () => {
+    await failOnce();
+    expectNotice(en.notices.audioUnavailable);
+    expect(screen.getByRole('button', { disabled: true })).toHaveAccessibleName(listen);
+  });
+
+  test.each([
+    ['another screen', leaveAndReturn],
+    ['the background', visitBackground],
+  ])('plays again after a visit to %s', async (_, visit) => {
+    const player = await failOnce();
+    await visit();
+    expect(screen.getByRole('button', { name: listen })).toBeEnabled();
+    await press(listen);
+    expect(player.playing()).toBe(WORDS[0].audioFile);
+  });
+});
+
+// Home shows only a word's Arabic, so it is the lesson that throws.
+const lastWithoutMeaning = (id) => ({
+  ...lexicon.word(id),
+  ...(id === WORDS[3].id && { translations: null }),
 });
 
 test.each([
-  ['a screen that throws', async () => ({ ...lexicon, word: () => lexicon.word('withdrawn') })],
+  ['a screen that throws', async () => ({ ...lexicon, word: lastWithoutMeaning })],
   ['words that fail to load', () => Promise.reject(new Error('The bundle is damaged'))],
 ])('after %s, the way leads back to Home and progress is untouched', async (_, fetchLexicon) => {
   const { files } = await renderApp();

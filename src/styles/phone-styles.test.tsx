@@ -8,7 +8,7 @@ import ts from 'typescript';
 import { ArabicText } from '@/components/ArabicText';
 import { Tappable } from '@/components/ui/Tappable';
 import { en } from '@/i18n/en';
-import { press, renderApp, settle } from '@/testing/render-app';
+import { openSettings, press, renderApp } from '@/testing/render-app';
 
 import { applyTheme } from './apply-theme';
 import { PALETTES } from './colors';
@@ -78,14 +78,22 @@ test.each(['light', 'dark'])('colour classes give the %s palette', async (scheme
 test('the theme of Settings reaches the phone and the open screen', async () => {
   const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
   await renderApp({ settings: { theme: 'dark' } });
-  fireEvent.press(screen.getByLabelText(en.settings.title));
-  await settle();
+  await openSettings();
   const title = screen.getByRole('heading', { name: en.settings.title });
   expect(title).toHaveStyle({ color: PALETTES.dark.ink });
   await press(en.settings.themes.light, 'radio');
   expect(title).toHaveStyle({ color: PALETTES.light.ink });
   await press(en.settings.themes.system, 'radio');
   expect(setColorScheme.mock.calls.flat()).toEqual(['dark', 'light', 'unspecified']);
+});
+
+test("the navigation bar's buttons follow the chosen theme, and not the phone's", async () => {
+  await renderApp({ settings: { theme: 'dark' } });
+  const ink = () => screen.UNSAFE_getByType('NavigationBar').props.style;
+  expect(ink()).toBe('light');
+  await openSettings();
+  await press(en.settings.themes.light, 'radio');
+  expect(ink()).toBe('dark');
 });
 
 test('Arabic keeps both its classes and its style', () => {

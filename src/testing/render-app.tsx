@@ -8,12 +8,13 @@ import { createServices, type Parts } from '@/context/services';
 import { createCatalog } from '@/course/catalog';
 import { createLexicon } from '@/course/lexicon';
 import type { Word } from '@/models/content';
-import { EMPTY_RECORDS } from '@/models/records';
+import { EMPTY_RECORDS, type Records } from '@/models/records';
 import { DEFAULT_SETTINGS, type Settings } from '@/models/settings';
 import { keyValueBackend } from '@/storage/key-value-backend';
 import { MAIN_FILE } from '@/storage/save-file';
 import { decodeRecords, encodeRecords } from '@/storage/save-format';
 
+import './preload';
 import { createStandInPlayer } from './stand-in-player';
 
 /** The first word has no German. */
@@ -31,25 +32,25 @@ export const WORDS: Word[] = [
   pos: 'noun',
 }));
 
-const catalog = createCatalog(
-  [{ id: 1, order: 1, titles: { en: 'Book 1', de: 'Buch 1' } }],
-  [
-    {
-      id: 1,
-      bookId: 1,
-      number: 1,
-      titles: { en: 'Things', de: 'Dinge' },
-      wordIds: WORDS.map(({ id }) => id),
-    },
-  ],
-);
+function courseOf(words: Word[]) {
+  const wordIds = words.map(({ id }) => id);
+  const catalog = createCatalog(
+    [{ id: 1, order: 1, titles: { en: 'Book 1', de: 'Buch 1' } }],
+    [{ id: 1, bookId: 1, number: 1, titles: { en: 'Things', de: 'Dinge' }, wordIds }],
+  );
+  return { catalog, lexicon: createLexicon({ words, verbs: [], forms: [] }, catalog) };
+}
 
-export const lexicon = createLexicon({ words: WORDS, verbs: [], forms: [] }, catalog);
+export const { lexicon } = courseOf(WORDS);
 
-/** Lets the tap guard lift, sheets slide and saves land. */
+export async function wait(milliseconds: number): Promise<void> {
+  await act(() => jest.advanceTimersByTimeAsync(milliseconds));
+}
+
+/** Lets deferred parts load, sheets slide and saves land. */
 export async function settle(): Promise<void> {
-  await act(() => jest.advanceTimersByTimeAsync(0));
-  await act(() => jest.advanceTimersByTimeAsync(400));
+  await wait(0);
+  await wait(400);
 }
 
 export async function press(name: string | RegExp, role = 'button'): Promise<void> {
@@ -58,19 +59,23 @@ export async function press(name: string | RegExp, role = 'button'): Promise<voi
 }
 
 type Launch = Partial<Pick<Parts, 'catalog' | 'fetchLexicon'>> & {
+  /** Those of the only lesson. */
+  words?: Word[];
   settings?: Partial<Settings>;
-  /** In place of a save file with those settings. */
+  progress?: Partial<Records>;
+  /** In place of a save file with those settings and that progress. */
   files?: Map<string, string>;
   deviceLanguage?: string | null;
 };
 
-function filesWith(settings?: Partial<Settings>): Map<string, string> {
-  const records = { ...EMPTY_RECORDS, settings: { ...DEFAULT_SETTINGS, onboarded: true, ...settings } };
-  return new Map([[MAIN_FILE, encodeRecords(records)]]);
+function filesWith(settings?: Partial<Settings>, progress?: Partial<Records>): Map<string, string> {
+  const chosen = { ...DEFAULT_SETTINGS, onboarded: true, ...settings };
+  return new Map([[MAIN_FILE, encodeRecords({ ...EMPTY_RECORDS, ...progress, settings: chosen })]]);
 }
 
-export async function renderApp(launch: Launch = {}) {
-  const { settings, files = filesWith(settings), deviceLanguage = 'en', ...parts } = launch;
+export async function renderApp({ words = WORDS, settings, progress, ...launch }: Launch = {}) {
+  const { files = filesWith(settings, progress), deviceLanguage = 'en', ...parts } = launch;
+  const { catalog, lexicon } = courseOf(words);
   jest.mocked(getLocales).mockReturnValue([{ languageCode: deviceLanguage }]);
   const backend = keyValueBackend(files);
   const write = jest.spyOn(backend, 'write');
@@ -86,6 +91,11 @@ export async function renderApp(launch: Launch = {}) {
 export async function openLesson(): Promise<void> {
   await press(/^(Book|Buch) 1/);
   await press(/^1\. /);
+}
+
+export async function openSettings(): Promise<void> {
+  fireEvent.press(screen.getByLabelText('Settings'));
+  await settle();
 }
 
 /** The word that an unanswered Arabic question or a flashcard shows. */

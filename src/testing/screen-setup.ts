@@ -5,7 +5,7 @@ import pick from 'lodash/pick';
 
 jest.mock('expo-localization', () => ({ getLocales: jest.fn() }));
 jest.mock('expo-system-ui', () => ({ setBackgroundColorAsync: async () => {} }));
-jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
+jest.mock('expo-keep-awake', () => jest.requireActual('./fake-keep-awake'));
 jest.mock('expo-navigation-bar', () => ({ NavigationBar: 'NavigationBar' }));
 jest.mock('expo-font', () => ({ isLoaded: () => true }));
 jest.mock(
