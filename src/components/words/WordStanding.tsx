@@ -26,7 +26,13 @@ export function WordStanding({
   if (showsRun && state?.marked) {
     const run = state.run ?? 0;
     return (
-      <View testID="word-run" role="img" aria-label={word.run(run, FULL_RUN)} className="flex-row gap-1">
+      <View
+        testID="word-run"
+        collapsable={false}
+        role="img"
+        aria-label={word.run(run, FULL_RUN)}
+        className="flex-row gap-1"
+      >
         {times(FULL_RUN, (dot) => (
           <View
             key={dot}
@@ -37,7 +43,8 @@ export function WordStanding({
     );
   }
   return state?.known ? (
-    <View role="img" aria-label={word.known}>
+    // A phone would flatten a view that has only a role and a label.
+    <View collapsable={false} role="img" aria-label={word.known}>
       <Icon name="known" color="good" size={18} />
     </View>
   ) : null;

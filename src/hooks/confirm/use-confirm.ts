@@ -2,7 +2,7 @@
 
 import { useActionSheet } from '@expo/react-native-action-sheet';
 import { useRef } from 'react';
-import { Alert, Platform } from 'react-native';
+import { AccessibilityInfo, Alert, Platform } from 'react-native';
 
 import { useIsMotionReduced } from '@/context/presentation-context';
 import { tapGate } from '@/context/tap-gate';
@@ -12,9 +12,15 @@ import { nameDialog } from './name-dialog';
 import { useSheetLook } from './use-sheet-look';
 
 type Confirmation = { title: string; message: string; confirm: string; cancel: string };
+type OnClose = (isConfirmed: boolean) => void;
+
+/** On phones the library's sheet always slides, and VoiceOver cannot reach its buttons. */
+async function needsDialog(isMotionReduced: boolean): Promise<boolean> {
+  return Platform.OS !== 'web' && (isMotionReduced || AccessibilityInfo.isScreenReaderEnabled());
+}
 
 /** Taps on the system's dialog never pass the tap gate, so it opens once a double tap is over. */
-function askInDialog(confirmation: Confirmation, onClose: (isConfirmed: boolean) => void): void {
+function askInDialog(confirmation: Confirmation, onClose: OnClose): void {
   const { title, message, confirm, cancel } = confirmation;
   const onDismiss = (): void => onClose(false);
   const buttons = [
@@ -31,6 +37,14 @@ export function useConfirm(): (confirmation: Confirmation, onConfirm: () => void
   // The sheet would queue a second copy behind the first when Back is pressed twice.
   const isOpen = useRef(false);
 
+  function askInSheet({ title, message, confirm, cancel }: Confirmation, onClose: OnClose): void {
+    nameDialog(title);
+    const buttons = { options: [confirm, cancel], destructiveButtonIndex: 0, cancelButtonIndex: 1 };
+    showActionSheetWithOptions({ ...look, ...buttons, title, message, useModal: true }, (index) =>
+      onClose(index === buttons.destructiveButtonIndex),
+    );
+  }
+
   return (confirmation, onConfirm) => {
     if (isOpen.current) {
       return;
@@ -46,16 +60,8 @@ export function useConfirm(): (confirmation: Confirmation, onConfirm: () => void
       }
     }
 
-    // The library's sheet always slides on phones. On the web, global.css stills it.
-    if (isMotionReduced && Platform.OS !== 'web') {
-      askInDialog(confirmation, close);
-      return;
-    }
-    const { title, message, confirm, cancel } = confirmation;
-    nameDialog(title);
-    const buttons = { options: [confirm, cancel], destructiveButtonIndex: 0, cancelButtonIndex: 1 };
-    showActionSheetWithOptions({ ...look, ...buttons, title, message, useModal: true }, (index) =>
-      close(index === buttons.destructiveButtonIndex),
+    void needsDialog(isMotionReduced).then((isNeeded) =>
+      (isNeeded ? askInDialog : askInSheet)(confirmation, close),
     );
   };
 }
