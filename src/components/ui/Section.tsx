@@ -9,7 +9,7 @@ type SectionProps = PropsWithChildren<{ caption: string; actions?: ReactNode; te
 
 export function Section({ caption, actions, testID, children }: SectionProps): ReactElement {
   const heading = (
-    <Label role="heading" size="caption" tone="soft" className="shrink grow px-1 font-semibold">
+    <Label role="heading" size="caption" tone="soft" className="max-w-full grow px-1 font-semibold">
       {caption}
     </Label>
   );
