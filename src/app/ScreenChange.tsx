@@ -9,7 +9,7 @@ export function ScreenChange({ routeKey, children }: PropsWithChildren<{ routeKe
   const { speaker, toast } = useServices();
   // A layout effect, so that it runs before the new screen starts a sound of its own.
   useLayoutEffect(() => {
-    tapGate.noteNewLayer();
+    tapGate.noteShift();
     speaker.stop();
     speaker.forgetFailures();
     // An Undo belongs to the screen that offered it.

@@ -13,7 +13,7 @@ function afterPress() {
 }
 
 describe.each([
-  ['opens a screen', (gate) => gate.noteNewLayer()],
+  ['opens a screen', (gate) => gate.noteShift()],
   ['changes its own control', (gate) => gate.noteChange(pressed)],
 ])('after a tap that %s', (_, consequence) => {
   let gate;

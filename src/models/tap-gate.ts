@@ -14,8 +14,8 @@ export type TapGate = {
   notePress: (control: object) => void;
   /** A control has gone or taken a new meaning. */
   noteChange: (control: object) => void;
-  /** A screen or a sheet has come or gone. */
-  noteNewLayer: () => void;
+  /** A screen or a sheet has come or gone, or a list has moved. */
+  noteShift: () => void;
 };
 
 function isSecondHalf(first: Tap, second: Tap): boolean {
@@ -47,7 +47,7 @@ export function createTapGate(): TapGate {
     noteChange(control) {
       last.hasShifted ||= last.control === control;
     },
-    noteNewLayer() {
+    noteShift() {
       last.hasShifted = true;
     },
   };

@@ -1,9 +1,10 @@
 // Names the marked words whose run is full, and unmarks those that the learner does not keep.
 
-import { useState, type ReactElement } from 'react';
+import { useLayoutEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useMenus } from '@/context/presentation-context';
+import { tapGate } from '@/context/tap-gate';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useLexicon } from '@/hooks/use-lexicon';
 import { CONTROL_PX } from '@/styles/spacing';
@@ -32,6 +33,8 @@ export function UnmarkOffer({ wordIds, foldsMany }: UnmarkOfferProps): ReactElem
   const { offeredIds, chosenIds, toggle, unmark, unmarkedCount, undo } = useUnmarking(wordIds);
   const report = unmarkedCount > 0 ? menus.unmarking.done(unmarkedCount) : null;
   useAnnouncement(report);
+  // A flag tapped below the offer changes its height, which puts another row under the finger.
+  useLayoutEffect(() => tapGate.noteShift(), [offeredIds.length]);
 
   if (offeredIds.length === 0 && !report) {
     return null;

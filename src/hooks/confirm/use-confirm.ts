@@ -50,11 +50,11 @@ export function useConfirm(): (confirmation: Confirmation, onConfirm: () => void
       return;
     }
     isOpen.current = true;
-    tapGate.noteNewLayer();
+    tapGate.noteShift();
 
     function close(isConfirmed: boolean): void {
       isOpen.current = false;
-      tapGate.noteNewLayer();
+      tapGate.noteShift();
       if (isConfirmed) {
         onConfirm();
       }
