@@ -143,6 +143,7 @@ export const de: Menus = {
     answeredRight: 'Richtig beantwortet',
     left: (count) => `Noch ${counted(count, 'Wort', 'Wörter')} zu lernen.`,
     noneLeft: 'Hier hast du alle Wörter gelernt.',
+    partKnown: 'Du kannst diesen ganzen Teil.',
     nextRound: 'Nächste Runde',
     nextPart: 'Nächster Teil',
     nextLesson: 'Nächste Lektion',

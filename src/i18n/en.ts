@@ -135,6 +135,7 @@ export const en = {
     answeredRight: 'Answered correctly',
     left: (count: number): string => `${counted(count, 'word', 'words')} left to learn.`,
     noneLeft: 'No words left to learn here.',
+    partKnown: 'You know this whole part.',
     nextRound: 'Next round',
     nextPart: 'Next part',
     nextLesson: 'Next lesson',

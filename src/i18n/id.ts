@@ -140,6 +140,7 @@ export const id: Menus = {
     answeredRight: 'Dijawab benar',
     left: (count) => `Tinggal ${count} kata untuk dipelajari.`,
     noneLeft: 'Semua kata di sini sudah dikuasai.',
+    partKnown: 'Anda sudah menguasai seluruh bagian ini.',
     nextRound: 'Babak berikutnya',
     nextPart: 'Bagian berikutnya',
     nextLesson: 'Pelajaran berikutnya',

@@ -134,6 +134,7 @@ export const tr: Menus = {
     answeredRight: 'Doğru cevaplananlar',
     left: (count) => `Öğrenilecek ${count} kelime kaldı.`,
     noneLeft: 'Burada öğrenilecek kelime kalmadı.',
+    partKnown: 'Bu bölümün tamamını öğrendin.',
     nextRound: 'Sonraki tur',
     nextPart: 'Sonraki bölüm',
     nextLesson: 'Sonraki ders',

@@ -1,12 +1,13 @@
 // Flashcards and Quiz at the foot of a lesson or a list, with the quiz's direction and count.
 
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { useMenus } from '@/context/presentation-context';
 import { useIsCramped } from '@/hooks/use-is-cramped';
 import { useSettings } from '@/hooks/use-records';
 import { canQuiz, questionCount } from '@/models/quiz';
+import { useStack } from '@/navigation/routes';
 
 import { Button } from '../ui/Button';
 import { Footer } from '../ui/Footer';
@@ -33,10 +34,8 @@ export function PracticeBar(props: PracticeBarProps): ReactElement {
   const canStart = canQuiz(sourceSize);
   const options = `${directions[quizDirection]} · ${questionCount(quizCount, sourceSize)}`;
 
-  function start(): void {
-    setIsOpen(false);
-    onQuiz();
-  }
+  const stack = useStack();
+  useEffect(() => stack.addListener('blur', () => setIsOpen(false)), [stack]);
 
   return (
     <Footer>
@@ -53,7 +52,7 @@ export function PracticeBar(props: PracticeBarProps): ReactElement {
           detail={canStart ? (isCramped ? undefined : options) : quiz.tooFewWords}
           arrow={{ label: quiz.options, isOpen, onPress: () => setIsOpen(!isOpen) }}
           disabled={!canStart}
-          onPress={start}
+          onPress={onQuiz}
         />
       </View>
     </Footer>

@@ -18,6 +18,7 @@ export function Standing({ plan, leftCount, isPerfect }: StandingProps): ReactEl
   const { result } = useMenus();
   const lessonId = ownLessonId(plan);
   const lesson = lessonId === undefined ? null : catalog.lesson(lessonId);
+  const noneLeft = plan.occasion === 'part' ? result.partKnown : result.noneLeft;
   return (
     <Card look="featured" className="gap-0.5 px-3.5 py-3">
       {lesson ? (
@@ -28,7 +29,7 @@ export function Standing({ plan, leftCount, isPerfect }: StandingProps): ReactEl
           {result.noneMissed}
         </Label>
       ) : null}
-      <Label>{leftCount > 0 ? result.left(leftCount) : result.noneLeft}</Label>
+      <Label>{leftCount > 0 ? result.left(leftCount) : noneLeft}</Label>
     </Card>
   );
 }
