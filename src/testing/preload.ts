@@ -11,6 +11,7 @@ pick(jest.requireActual('react-native'), [
   'Alert',
   'AppState',
   'Modal',
+  'StatusBar',
   'useAnimatedValue',
   'useColorScheme',
   'useWindowDimensions',
