@@ -1,4 +1,4 @@
-// The specification's acceptance checks. Check 9, dark mode, visits every screen and has a spec of its own.
+// The twelve things that the app must do. Dark mode visits every screen, so it is in every-screen.spec.ts.
 
 import { en } from '@/i18n/en';
 import { id } from '@/i18n/id';
@@ -16,11 +16,13 @@ import {
   expectScore,
   finishQuiz,
   firstLesson,
+  flagOf,
   forms,
   goBack,
   heading,
   idsOf,
   launch,
+  launchAgain,
   lessonOf,
   lessons,
   lessonsOf,
@@ -28,6 +30,7 @@ import {
   meaningOf,
   openLesson,
   openSettings,
+  quizButton,
   quizLesson,
   radio,
   required,
@@ -35,12 +38,15 @@ import {
   savedIds,
   savedState,
   shortLesson,
+  starOf,
   statesOf,
   tapToHear,
   test,
   text,
+  tickOf,
   tile,
   verbs,
+  words,
   wordsOf,
   wordsOfBook,
 } from './support';
@@ -49,7 +55,7 @@ const lessonWords = wordsOf(firstLesson);
 const shortWords = wordsOf(shortLesson);
 const [hardWord, ...easyWords] = shortWords;
 
-test('check 1: first launch', async ({ page }) => {
+test('first launch: choosing Turkish opens Home in Turkish, with no progress', async ({ page }) => {
   await page.goto('/');
   await radio(page, /Türkçe/).click();
 
@@ -66,7 +72,7 @@ test('check 1: first launch', async ({ page }) => {
   }
 });
 
-test('check 2: offline audio', async ({ page, watch }) => {
+test('offline audio: a word plays with no network', async ({ page, watch }) => {
   await launch(page);
   await openLesson(page, firstLesson);
   await tapToHear(byId(page, 'word-play').first(), lessonWords[0]);
@@ -76,22 +82,22 @@ test('check 2: offline audio', async ({ page, watch }) => {
   expect(watch.outsideRequests).toEqual([]);
 });
 
-test('check 3: favorites', async ({ page }) => {
-  const [first, second, third] = lessons.slice(0, 3).map((lesson) => wordsOf(lesson)[0]);
+test('favorites: stars from three lessons are listed, by date with the newest first', async ({ page }) => {
+  const [first, second, third] = lessons.flatMap((lesson) => wordsOf(lesson).slice(0, 1));
   await launch(page);
   for (const word of [second, first, third]) {
     await openLesson(page, lessonOf(word));
-    await rowOf(page, word).getByTestId('word-favorite').click();
+    await starOf(page, word).click();
     await goBack(page, 2);
   }
 
   await tile(page, en.sources.favorites).click();
   await expectRows(page, [first, second, third]);
-  await radio(page, en.list.orders.date).click();
+  await button(page, en.list.sortBy.date).click();
   await expectRows(page, [third, first, second]);
 });
 
-test('check 4: too few words', async ({ page }) => {
+test('too few words: two marked words cannot start a quiz', async ({ page }) => {
   await launch(page, { wordStates: statesOf(lessonWords.slice(0, 2), { marked: true }) });
   await button(page, en.builder.title).click();
   await page.getByRole('checkbox').first().click();
@@ -102,7 +108,7 @@ test('check 4: too few words', async ({ page }) => {
   await expect(text(page, 'Need at least 4 words')).toBeVisible();
 });
 
-test('check 5: lesson quiz', async ({ page }) => {
+test('lesson quiz: ten right answers score 100%, with nothing to repeat', async ({ page }) => {
   const lesson = lessonWhere(({ wordIds }) => wordIds.length >= 20);
   await launch(page);
   await quizLesson(page, lesson);
@@ -114,7 +120,7 @@ test('check 5: lesson quiz', async ({ page }) => {
   await expect(button(page, en.result.repeatMissed)).toHaveCount(0);
 });
 
-test('check 6: difficult words', async ({ page }) => {
+test('difficult words: a word missed in two quizzes is listed', async ({ page }) => {
   await launch(page);
   for (const difficulty of [1, 2]) {
     await expect(tile(page, en.sources.difficult)).toContainText(en.words(0));
@@ -129,26 +135,26 @@ test('check 6: difficult words', async ({ page }) => {
   await expectRows(page, [hardWord]);
 });
 
-test('check 7: recovery from difficulty', async ({ page }) => {
+test('recovery: three right answers make a difficult word known', async ({ page }) => {
   await launch(page, {
     wordStates: [...statesOf([hardWord], { difficulty: 2 }), ...statesOf(easyWords, { known: true })],
   });
   await openLesson(page, shortLesson);
   for (const difficulty of [1, 0, 0]) {
     await expect(text(page, en.knownOf(easyWords.length, shortWords.length))).toBeVisible();
-    await button(page, en.quiz.thisLesson).click();
+    await quizButton(page).click();
     await finishQuiz(page);
     await button(page, en.done).click();
     expect((await savedState(page, hardWord))?.difficulty ?? 0).toBe(difficulty);
   }
 
-  await expect(rowOf(page, hardWord)).toContainText(en.word.known);
+  await expect(tickOf(page, hardWord)).toBeVisible();
   await expect(text(page, '100%')).toBeVisible();
   await goBack(page, 2);
   await expect(tile(page, en.sources.difficult)).toContainText(en.words(0));
 });
 
-test('check 8: language switch', async ({ page }) => {
+test('language switch: menus and translations change at once', async ({ page }) => {
   await launch(page);
   await openLesson(page, firstLesson);
   await expect(rowOf(page, lessonWords[1])).toContainText(meaningOf(lessonWords[1]));
@@ -161,13 +167,13 @@ test('check 8: language switch', async ({ page }) => {
   await expect(button(page, id.builder.title)).toBeVisible();
   await openLesson(page, firstLesson);
   await expect(text(page, required(firstLesson.titles.id, 'Indonesian title'))).toBeVisible();
-  await expect(button(page, id.quiz.thisLesson)).toBeVisible();
+  await expect(quizButton(page, id.quiz.thisLesson)).toBeVisible();
   for (const word of lessonWords.slice(0, 4)) {
     await expect(rowOf(page, word)).toContainText(meaningOf(word, 'id'));
   }
 });
 
-test('check 10: conjugation', async ({ page }) => {
+test('conjugation: the past tense has 14 forms, and each plays', async ({ page }) => {
   await launch(page);
   await button(page, en.conjugation.title).click();
   const verbPills = page.getByRole('radiogroup', { name: en.conjugation.verb }).getByRole('radio');
@@ -190,7 +196,7 @@ test('check 10: conjugation', async ({ page }) => {
   }
 });
 
-test('check 11: reset progress', async ({ page }) => {
+test('reset progress: known words go and favorites stay', async ({ page }) => {
   const favorites = lessonWords.slice(0, 2);
   await launch(page, {
     wordStates: [
@@ -216,18 +222,17 @@ test('check 11: reset progress', async ({ page }) => {
   await expectRows(page, favorites);
 });
 
-test('check 12: persistence', async ({ page, context }) => {
+test('persistence: stars and flags survive a forced quit', async ({ page, context }) => {
   const [starred, marked] = lessonWords;
   await launch(page);
   await openLesson(page, firstLesson);
-  await rowOf(page, starred).getByTestId('word-favorite').click();
-  await rowOf(page, marked).getByTestId('word-mark').click();
+  await starOf(page, starred).click();
+  await flagOf(page, marked).click();
   await page.close();
 
-  const relaunched = await context.newPage();
-  await relaunched.goto('/');
+  const relaunched = await launchAgain(context);
   await openLesson(relaunched, firstLesson);
   await expect(relaunched.getByRole('switch', { checked: true })).toHaveCount(2);
-  await expect(rowOf(relaunched, starred).getByTestId('word-favorite')).toBeChecked();
-  await expect(rowOf(relaunched, marked).getByTestId('word-mark')).toBeChecked();
+  await expect(starOf(relaunched, starred)).toBeChecked();
+  await expect(flagOf(relaunched, marked)).toBeChecked();
 });

@@ -12,20 +12,21 @@ import { expectNothingSerious, expectUsableControls } from './support/access';
 import { expectNoEnglish } from './support/language';
 import { expectToFitPhones } from './support/layout';
 import { paintedTexts } from './support/paint';
-import { launchForTour, tour, TOUR_TIMEOUT_MS, tourFromHome } from './support/tour';
+import { launchWithLongWords } from './support/long-words';
+import { tour, TOUR_TIMEOUT_MS, tourFromHome } from './support/tour';
 
 const MIN_CONTRAST = 4.5;
 
 test.describe.configure({ timeout: TOUR_TIMEOUT_MS });
 
-test('Acceptance check 9: dark mode', async ({ page }) => {
+test('dark mode: every screen takes the dark palette, and its Arabic stays readable', async ({ page }) => {
   const inDark = Object.values(palettes.dark).map((color) => Color(color).string());
   const strayColors = async () =>
     difference(
       (await paintedTexts(page)).flatMap(({ color, ground }) => [color, ground]),
       inDark,
     );
-  await launchForTour(page, { lang: 'en', theme: 'light' });
+  await launchWithLongWords(page, { lang: 'en', theme: 'light' });
   await openSettings(page);
   expect(await strayColors()).not.toEqual([]);
   await radio(page, en.settings.themes.dark).click();

@@ -16,6 +16,7 @@ import {
   lessonRow,
   meaningOf,
   openLesson,
+  quizButton,
   radio,
   rowOf,
   tapToHear,
@@ -41,7 +42,7 @@ test('a new learner studies a lesson in Turkish and finds star and progress afte
   await tapToHear(row.getByTestId('word-play'), word);
   await row.getByTestId('word-favorite').click();
 
-  await button(page, tr.quiz.thisLesson).click();
+  await quizButton(page, tr.quiz.thisLesson).click();
   await finishQuiz(page);
   await expectScore(page, 10, 10);
   await button(page, tr.done).click();

@@ -3,17 +3,21 @@
 import type { Page } from '@playwright/test';
 
 import { en } from '@/i18n/en';
+import { otherFormOf } from '@/models/content';
 
 import {
+  button,
   byId,
   expect,
   goBack,
   launch,
   meaningOf,
   openDetail,
-  radio,
   rowOf,
   savedIds,
+  scrollListTo,
+  speakerOf,
+  starOf,
   statesOf,
   test,
   text,
@@ -23,13 +27,10 @@ import {
 
 const lastWord = words[words.length - 1];
 
-const scrollTo = (page: Page, top: number) =>
-  byId(page, 'word-list').evaluate((list, to) => list.scrollTo({ top: to }), top);
-
 async function scrollToEnd(page: Page) {
   // The list's height is an estimate until its last rows have been measured.
   await expect(async () => {
-    await scrollTo(page, 1e7);
+    await scrollListTo(page, 1e7);
     await expect(rowOf(page, lastWord)).toBeInViewport({ ratio: 0.99, timeout: 1000 });
   }).toPass();
 }
@@ -37,18 +38,18 @@ async function scrollToEnd(page: Page) {
 test.beforeEach(async ({ page }) => {
   await launch(page, { wordStates: statesOf(words, { marked: true }) });
   await tile(page, en.sources.marked).click();
-  await expect(text(page, en.words(words.length))).toBeVisible();
+  await expect(text(page, `${en.words(words.length)} · ${en.list.orders.lesson}`)).toBeVisible();
 });
 
 test('it draws only the rows near the screen, in either order', async ({ page }) => {
-  await radio(page, en.list.orders.date).click();
+  await button(page, en.list.sortBy.date).click();
   await expect(byId(page, 'word-row').first()).toContainText(lastWord.arabic);
   await expect(byId(page, 'word-row').first()).toBeInViewport();
   expect(await byId(page, 'word-row').count()).toBeLessThan(30);
 });
 
 test('a star stays with its word, not with the row that showed it', async ({ page }) => {
-  const star = rowOf(page, words[0]).getByTestId('word-favorite');
+  const star = starOf(page, words[0]);
   await star.click();
   // A row that has the focus is never reused.
   await star.blur();
@@ -56,8 +57,8 @@ test('a star stays with its word, not with the row that showed it', async ({ pag
   await expect(rowOf(page, lastWord)).toContainText(meaningOf(lastWord));
   await expect(byId(page, 'word-favorite').and(page.getByRole('switch', { checked: true }))).toHaveCount(0);
 
-  await rowOf(page, lastWord).getByTestId('word-favorite').click();
-  await scrollTo(page, 0);
+  await starOf(page, lastWord).click();
+  await scrollListTo(page, 0);
   await expect(star).toBeChecked();
   expect(await savedIds(page, 'favorite')).toEqual([words[0].id, lastWord.id].sort());
 });
@@ -70,13 +71,13 @@ test('it is where it was after a visit to a word', async ({ page }) => {
 });
 
 test('the keyboard reaches the words in their order, far past the first screen', async ({ page }) => {
-  const CONTROLS_IN_A_ROW = 4;
-  await rowOf(page, words[0]).getByTestId('word-play').focus();
+  await speakerOf(page, words[0]).focus();
   for (const word of words.slice(1, 25)) {
     await expect(rowOf(page, word)).toBeVisible();
-    for (let control = 0; control < CONTROLS_IN_A_ROW; control++) {
+    const controlsInRow = otherFormOf(word) ? 5 : 4;
+    for (let control = 0; control < controlsInRow; control++) {
       await page.keyboard.press('Tab', { delay: 30 });
     }
-    await expect(rowOf(page, word).getByTestId('word-play')).toBeFocused();
+    await expect(speakerOf(page, word)).toBeFocused();
   }
 });

@@ -1,6 +1,7 @@
-// The quiz builder: its sources, the lesson tree, and the number of questions.
+// Setting up a quiz: the builder's sources and lesson tree, and the direction and count wherever they are chosen.
 
 import type { Page } from '@playwright/test';
+import minBy from 'lodash/minBy';
 
 import { en } from '@/i18n/en';
 import type { Lesson } from '@/models/content';
@@ -16,8 +17,13 @@ import {
   heading,
   idsOf,
   launch,
+  lessons,
   lessonsOf,
   lessonWhere,
+  longLesson,
+  openLesson,
+  openList,
+  quizButton,
   quizLesson,
   radio,
   saved,
@@ -44,10 +50,11 @@ async function openBuilder(page: Page, seed?: Seed) {
 }
 
 test('a quiz of several lessons asks all their words, and Done returns to the builder', async ({ page }) => {
-  const other = lessonWhere(
-    ({ bookId, wordIds }) => bookId !== shortLesson.bookId && wordIds.length > 0 && wordIds.length < 9,
+  const inOtherBooks = lessons.filter(
+    ({ bookId, wordIds }) => bookId !== shortLesson.bookId && wordIds.length > 0,
   );
-  const chosen = [shortLesson, other];
+  const other = minBy(inOtherBooks, ({ wordIds }) => wordIds.length);
+  const chosen = lessons.filter((lesson) => lesson === shortLesson || lesson === other);
   const source = chosen.flatMap(wordsOf);
   await openBuilder(page);
   await expect(button(page, en.builder.start)).toBeDisabled();
@@ -126,6 +133,39 @@ test('the count is capped at the source, and what was asked is remembered with t
   await quizLesson(page, firstLesson);
   await expect(heading(page, en.placeOf(1, 11))).toBeVisible();
   await expect(byId(page, 'quiz-choice').first()).toHaveText(/\p{Script=Arabic}/u);
+});
+
+test('"All 5" of a small list keeps a remembered 50', async ({ page }) => {
+  await openBuilder(page, { wordStates: statesOf(words.slice(0, 5), { favorite: true }) });
+  await radio(page, '50').click();
+  await radio(page, /^Favorites/).click();
+  await radio(page, en.builder.all(5)).click();
+  await goBack(page);
+  await openList(page, 'favorites');
+  await button(page, en.quiz.options).click();
+  await radio(page, en.builder.all(5)).click();
+  await quizButton(page, en.quiz.title).click();
+  await expect(heading(page, en.placeOf(1, 5))).toBeVisible();
+
+  await page.reload();
+  await button(page, en.builder.title).click();
+  await expect(byId(page, 'question-count')).toHaveText('50');
+});
+
+test('a lesson shows its quiz’s direction and count, and they can be changed there', async ({ page }) => {
+  await launch(page);
+  await openLesson(page, longLesson);
+  await expect(quizButton(page)).toContainText(`${en.directions.ar2tr} · 10`);
+  await button(page, en.quiz.options).click();
+  await radio(page, en.directions.tr2ar).click();
+  await radio(page, '20').click();
+  await quizButton(page).click();
+  await expect(heading(page, en.placeOf(1, 20))).toBeVisible();
+  await expect(byId(page, 'quiz-choice').first()).toHaveText(/\p{Script=Arabic}/u);
+
+  await page.reload();
+  await openLesson(page, longLesson);
+  await expect(quizButton(page)).toContainText(`${en.directions.tr2ar} · 20`);
 });
 
 const lists = { marked: words.slice(0, 4), favorites: words.slice(4, 9), difficult: words.slice(9, 15) };

@@ -66,9 +66,10 @@ for (const [reducedMotion, moves] of [
         };
       });
       await button(page, en.list.playAll).click();
-      await expect
-        .poll(() => list.evaluate(({ scrollTop }) => scrollTop), { timeout: 60_000 })
-        .toBeGreaterThan(0);
+      await expect(async () => {
+        await byId(page, 'player-next').click();
+        expect(await list.evaluate(({ scrollTop }) => scrollTop)).toBeGreaterThan(0);
+      }).toPass({ intervals: [0] });
       expect((await list.getAttribute('data-behaviors'))?.includes('smooth')).toBe(moves);
     });
   });

@@ -2,7 +2,13 @@
 
 import { expect, type Locator, type Page } from '@playwright/test';
 
-export type Play = { audioFile: string; rate: number; seconds: number; isSounding: boolean };
+export type Play = {
+  audioFile: string;
+  rate: number;
+  startedAt: number;
+  seconds: number;
+  isSounding: boolean;
+};
 
 declare global {
   interface Window {
@@ -17,7 +23,13 @@ export async function watchAudio(page: Page): Promise<void> {
     HTMLMediaElement.prototype.play = function (this: HTMLMediaElement) {
       // The build puts a hash between a clip's name and its extension.
       const audioFile = this.src.replace(/^.*\/([^./]+)[^/]*$/, '$1.mp3');
-      const play = { audioFile, rate: this.playbackRate, seconds: 0, isSounding: false };
+      const play = {
+        audioFile,
+        rate: this.playbackRate,
+        startedAt: performance.now(),
+        seconds: 0,
+        isSounding: false,
+      };
       window.heard.push({ element: this, play });
       this.addEventListener(
         'timeupdate',
@@ -86,4 +98,9 @@ export async function loopClips(page: Page): Promise<void> {
       return original.call(this);
     };
   });
+}
+
+/** Lets the latest clip run out, after `loopClips`. */
+export async function endClip(page: Page): Promise<void> {
+  await page.evaluate(() => window.heard.slice(-1).forEach(({ element }) => (element.loop = false)));
 }

@@ -2,6 +2,7 @@
 
 import type { Lesson, Word } from '@/models/content';
 import { localize, type Lang } from '@/models/language';
+import { partsOf } from '@/models/parts';
 
 import { shippedCourse } from '../../scripts/content/read-course';
 
@@ -16,6 +17,10 @@ export function required<Item>(item: Item | undefined | null, what: string): Ite
 
 export function lessonWhere(fits: (lesson: Lesson) => boolean): Lesson {
   return required(lessons.find(fits), `lesson for ${fits}`);
+}
+
+export function wordWhere(fits: (word: Word) => unknown): Word {
+  return required(words.find(fits), `word for ${fits}`);
 }
 
 export const firstLesson = lessonWhere(({ bookId, number }) => bookId === 1 && number === 1);
@@ -33,3 +38,10 @@ export function lessonName({ bookId, number }: Lesson): RegExp {
 
 /** Its quiz asks every word, at the default count. */
 export const shortLesson = lessonWhere(({ wordIds }) => wordIds.length >= 5 && wordIds.length <= 9);
+
+/** It has at least three parts, and fills several screens. */
+export const longLesson = lessonWhere(({ wordIds }) => partsOf(wordIds).length >= 3);
+
+export function wordsByPart({ wordIds }: Lesson): Word[][] {
+  return partsOf(wordIds).map((part) => part.map((wordId) => wordWhere(({ id }) => id === wordId)));
+}

@@ -3,6 +3,7 @@
 import { test as base, expect } from '@playwright/test';
 
 import { watchAudio } from './audio';
+import { pauseBeforeClicks } from './taps';
 
 type Fixtures = {
   /** Makes one clip missing or corrupt. Only the browser's report of that missing file is excused. */
@@ -30,6 +31,7 @@ export const test = base.extend<Fixtures>({
         }
       });
       await watchAudio(page);
+      await pauseBeforeClicks(context);
 
       await run({ outsideRequests, missingUrls });
 

@@ -6,3 +6,4 @@ export * from './fixtures';
 export * from './progress';
 export * from './quiz';
 export * from './screens';
+export * from './taps';

@@ -2,16 +2,38 @@
 
 import { expect, type Locator, type Page } from '@playwright/test';
 
+export type Box = { top: number; bottom: number; left: number; right: number };
+
 export const SMALL_PHONE = { width: 320, height: 568 };
 const LARGE_PHONE = { width: 430, height: 932 };
 
 /** Call it before launch: the app reads the root font size once. */
-export async function doubleTextSize(page: Page): Promise<void> {
-  await page.addInitScript(() => {
+export async function setTextSize(page: Page, percent: number): Promise<void> {
+  await page.addInitScript((size) => {
     const sheet = new CSSStyleSheet();
-    sheet.replaceSync('html { font-size: 32px }');
+    sheet.replaceSync(`html { font-size: ${size}% }`);
     document.adoptedStyleSheets = [sheet];
-  });
+  }, percent);
+}
+
+export function boxesOf(elements: Locator): Promise<Box[]> {
+  return elements.evaluateAll((all) =>
+    all.map((element) => {
+      const { top, bottom, left, right } = element.getBoundingClientRect();
+      return { top, bottom, left, right };
+    }),
+  );
+}
+
+/** How much of the open screen is out of view until it is scrolled. */
+export function pixelsToScroll(page: Page): Promise<number> {
+  return page
+    .locator('#root *')
+    .evaluateAll((elements) =>
+      elements
+        .filter((element) => /auto|scroll/.test(getComputedStyle(element).overflowY))
+        .reduce((sum, { scrollHeight, clientHeight }) => sum + scrollHeight - clientHeight, 0),
+    );
 }
 
 /** Runs in the page. */
@@ -23,18 +45,20 @@ function findLayoutFaults(): string[] {
   const faults = new Set<string>();
 
   function sticksOut(box: DOMRect, parent: Element): boolean {
-    let scrolls = false;
+    let mayOverhang = false;
     for (let frame: Element | null = parent; frame; frame = frame.parentElement) {
       const { display, overflowY, position } = getComputedStyle(frame);
       const { left, right, top, bottom, width } = frame.getBoundingClientRect();
-      scrolls ||= overflowY === 'auto' || overflowY === 'scroll';
+      mayOverhang ||= overflowY === 'auto' || overflowY === 'scroll';
       const sideways = box.left < left - slack || box.right > right + slack;
       // A font's own height, which is what is measured, reaches a little past its letters.
       const blank = box.height / 10;
-      const upOrDown = !scrolls && (box.top + blank < top || box.bottom - blank > bottom);
+      const upOrDown = !mayOverhang && (box.top + blank < top || box.bottom - blank > bottom);
       if (display !== 'inline' && width > 0 && (sideways || upOrDown)) {
         return true;
       }
+      // A badge sits on its card's edge, and has only its own box to keep to.
+      mayOverhang ||= position === 'absolute';
       if (position === 'fixed') {
         return false;
       }
@@ -49,6 +73,7 @@ function findLayoutFaults(): string[] {
     if (!parent?.checkVisibility({ opacityProperty: true }) || parent.closest('[aria-hidden=true]')) {
       continue;
     }
+    // A soft hyphen is no letter, so a word may break there.
     for (const { 0: word, index } of (node.textContent ?? '').matchAll(/[\p{L}\p{M}\p{N}%]+/gu)) {
       const range = new Range();
       range.setStart(node, index);

@@ -2,11 +2,11 @@
 
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import type { Word } from '@/models/content';
+import { otherFormOf, spokenFormsOf, type Word } from '@/models/content';
+import type { Lang } from '@/models/language';
 
 import { playedFiles } from './audio';
 import { meaningOf, required, words } from './course';
-import { saved } from './progress';
 import { byId } from './screens';
 
 export type Question = { word: Word; right: Locator; wrong: Locator; choices: string[] };
@@ -16,18 +16,23 @@ async function heardWords(page: Page): Promise<Word[]> {
   await byId(page, 'word-play').click();
   await expect.poll(async () => (await playedFiles(page)).length).toBeGreaterThan(since);
   const audioFile = (await playedFiles(page)).at(-1);
-  return words.filter((word) => word.audioFile === audioFile);
+  return words.filter((word) => spokenFormsOf(word).some((form) => form.audioFile === audioFile));
 }
 
 /** The open question, in any direction and language. A listening question is replayed to identify it. */
 export async function readQuestion(page: Page): Promise<Question> {
   const controls = byId(page, 'quiz-choice');
   await expect(controls.first()).toBeEnabled();
-  const { lang } = (await saved(page)).settings;
-  const prompt = await byId(page, 'quiz-prompt').textContent();
-  const choices = await controls.allTextContents();
+  const { lang, prompt, choices } = await controls.evaluateAll((elements) => {
+    const textOf = (element: Element | null): string => element?.textContent.replaceAll('\u00ad', '') ?? '';
+    return {
+      lang: document.documentElement.lang as Lang,
+      prompt: textOf(document.querySelector('[data-testid=quiz-prompt]')),
+      choices: elements.map(textOf),
+    };
+  });
   const faces = (word: Word): string[] => [word.arabic, meaningOf(word, lang)];
-  const shown = words.filter((word) => faces(word).includes(prompt ?? ''));
+  const shown = words.filter((word) => [...faces(word), otherFormOf(word)?.arabic].includes(prompt));
   const placeOf = (word: Word): number => choices.findIndex((choice) => faces(word).includes(choice));
   const candidates = shown.length > 0 ? shown : await heardWords(page);
   const word = required(
@@ -53,6 +58,15 @@ export async function next(page: Page): Promise<void> {
   await expect(
     byId(page, 'quiz-choice').and(page.locator(':enabled')).or(byId(page, 'stat-tile')).first(),
   ).toBeVisible();
+}
+
+export async function answerSeveral(page: Page, count: number, isRight = true): Promise<Word[]> {
+  const asked: Word[] = [];
+  while (asked.length < count) {
+    asked.push(await answer(page, isRight));
+    await next(page);
+  }
+  return asked;
 }
 
 /** Answers up to the result, and returns the words in the order asked, retries included. */

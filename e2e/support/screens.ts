@@ -4,8 +4,12 @@ import { expect, type Locator, type Page } from '@playwright/test';
 
 import { en } from '@/i18n/en';
 import type { Lesson, Word } from '@/models/content';
+import type { ListKind } from '@/models/word-lists';
 
-import { lessonsOf, required } from './course';
+import { centerOf } from './taps';
+
+/** A word's own Arabic, and not that of its plural or present. */
+export const HEADWORD = '[lang=ar]:not([data-testid=word-form] *)';
 
 export const byId = (page: Page, testId: string): Locator =>
   page.getByTestId(testId).filter({ visible: true });
@@ -23,20 +27,25 @@ export const tile = (page: Page, title: string): Locator =>
   page.getByRole('button').filter({ has: page.getByText(title, { exact: true }) });
 
 export const rowOf = (page: Page, word: Word): Locator =>
-  byId(page, 'word-row').filter({ has: page.getByText(word.arabic, { exact: true }) });
+  byId(page, 'word-row').filter({ has: page.locator(HEADWORD).getByText(word.arabic, { exact: true }) });
+export const starOf = (page: Page, word: Word): Locator => rowOf(page, word).getByTestId('word-favorite');
+export const flagOf = (page: Page, word: Word): Locator => rowOf(page, word).getByTestId('word-mark');
+export const speakerOf = (page: Page, word: Word): Locator => rowOf(page, word).getByTestId('word-play');
+export const tickOf = (page: Page, word: Word): Locator =>
+  rowOf(page, word).getByRole('img', { name: en.word.known });
 
 export async function expectRows(page: Page, words: Word[]): Promise<void> {
-  await expect(byId(page, 'word-row').locator('[lang=ar]')).toHaveText(words.map((word) => word.arabic));
+  await expect(byId(page, 'word-row').locator(HEADWORD)).toHaveText(words.map((word) => word.arabic));
 }
 
 export async function openDetail(page: Page, word: Word): Promise<void> {
-  await rowOf(page, word).getByText(word.arabic, { exact: true }).click();
+  await rowOf(page, word).locator(HEADWORD).click();
   await expect(byId(page, 'word-detail')).toContainText(word.arabic);
 }
 
 export const bookCard = (page: Page, bookId: number): Locator => byId(page, 'book-card').nth(bookId - 1);
 export const lessonRow = (page: Page, lesson: Lesson): Locator =>
-  byId(page, 'lesson-row').nth(lessonsOf(lesson.bookId).indexOf(lesson));
+  byId(page, 'lesson-row').filter({ hasText: new RegExp(`^${lesson.number}\\. `) });
 
 /** From Home. */
 export async function openLesson(page: Page, lesson: Lesson): Promise<void> {
@@ -54,28 +63,38 @@ export async function goBack(page: Page, screens = 1, label = en.back): Promise<
   }
 }
 
-/** The sheet ignores taps while it slides in and shows no sign of having arrived, so the tap is repeated. */
+/** The sheet ignores taps until it has slid in, by when it is opaque. */
+export async function sheetArrived(page: Page): Promise<void> {
+  await expect(page.getByRole('dialog').locator('[style*="opacity: 1;"][style*=translateY]')).toBeVisible();
+}
+
 export async function chooseInSheet(page: Page, label: string): Promise<void> {
-  const option = button(page.getByRole('dialog'), label);
-  await expect(option).toBeVisible();
-  await expect(async () => {
-    if (await option.isVisible()) {
-      await option.click({ timeout: 2000 });
-    }
-    await expect(option).toBeHidden({ timeout: 1000 });
-  }).toPass({ timeout: 20_000 });
+  await sheetArrived(page);
+  await button(page.getByRole('dialog'), label).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
 }
 
-/** Playwright's clicks wait for the guard by themselves; raw mouse input does not. */
-export async function guardLifted(page: Page): Promise<void> {
-  await expect(byId(page, 'tap-guard')).toHaveCount(0);
+/** Swipes load after their screen is drawn, and then draw its rows or its card anew. */
+export async function swipesLoaded(page: Page): Promise<void> {
+  await expect(byId(page, 'swipeable').first()).toBeVisible();
 }
 
-export async function centerOf(target: Locator): Promise<{ x: number; y: number }> {
-  await target.click({ trial: true });
-  const { x, y, width, height } = required(await target.boundingBox(), 'box');
-  return { x: x + width / 2, y: y + height / 2 };
+/** From Home, to a list that has words. */
+export async function openList(page: Page, kind: ListKind): Promise<void> {
+  await tile(page, en.sources[kind]).click();
+  await (kind === 'difficult' ? swipesLoaded(page) : expect(byId(page, 'word-row').first()).toBeVisible());
 }
+
+export async function scrollListTo(page: Page, top: number): Promise<void> {
+  await byId(page, 'word-list').evaluate((list, to) => list.scrollTo({ top: to }), top);
+}
+
+export function listOffset(page: Page): Promise<number> {
+  return byId(page, 'word-list').evaluate(({ scrollTop }) => scrollTop);
+}
+
+/** The Quiz button of a lesson or a list, whose name goes on with its direction and count. */
+export const quizButton = (page: Page, label = en.quiz.thisLesson): Locator => tile(page, label);
 
 /** A real drag with the pointer, to the right for a positive distance. */
 export async function drag(target: Locator, distance: number): Promise<void> {
@@ -89,7 +108,7 @@ export async function drag(target: Locator, distance: number): Promise<void> {
 
 export async function quizLesson(page: Page, lesson: Lesson): Promise<void> {
   await openLesson(page, lesson);
-  await button(page, en.quiz.thisLesson).click();
+  await quizButton(page).click();
 }
 
 export async function openSettings(page: Page): Promise<void> {

@@ -1,50 +1,35 @@
 // A walk through every screen and notable state, with the course's longest words on show.
 
 import { expect, type Page } from '@playwright/test';
-import maxBy from 'lodash/maxBy';
-import uniq from 'lodash/uniq';
 
 import type { Menus } from '@/i18n/en';
 import { MENUS, OWN_NAMES } from '@/i18n/menus';
-import type { Word } from '@/models/content';
+import { DIRECTIONS } from '@/models/directions';
 import type { Lang } from '@/models/language';
-import { DIRECTIONS } from '@/models/quiz';
-import type { Settings } from '@/models/settings';
 
-import { firstLesson, lessonOf, lessonWhere, meaningOf, required, verbs, words, wordsOf } from './course';
-import { launch, statesOf } from './progress';
+import { firstLesson, lessonOf, lessonWhere, required, shortLesson, words } from './course';
+import { launchWithLongWords, longWords } from './long-words';
 import { answer, finishQuiz, next } from './quiz';
-import { bookCard, button, byId, chooseInSheet, heading, lessonRow, radio, text, tile } from './screens';
+import {
+  bookCard,
+  button,
+  byId,
+  chooseInSheet,
+  heading,
+  lessonRow,
+  openLesson,
+  quizButton,
+  radio,
+  swipesLoaded,
+  text,
+  tile,
+} from './screens';
 
 /** Called at each stop of the tour. */
 export type Look = (stop: string) => Promise<void>;
 type Guide = { page: Page; lang: Lang; menus: Menus; look: Look; back: () => Promise<void> };
 
 export const TOUR_TIMEOUT_MS = 420_000;
-
-const longestPart = (phrase: string): number => Math.max(...phrase.split(' ').map((part) => part.length));
-
-/** The words that are hardest to fit, in the order of the course. */
-function longWords(lang: Lang): Word[] {
-  const measures = [
-    (word: Word) => word.arabic.length,
-    (word: Word) => longestPart(word.arabic),
-    (word: Word) => meaningOf(word, lang).length,
-    (word: Word) => longestPart(meaningOf(word, lang)),
-    (word: Word) => word.plural?.transliteration.length ?? 0,
-    (word: Word) => Number(word.id === verbs[0]?.wordId),
-  ];
-  const longest = uniq(measures.map((measure) => maxBy(words, measure)));
-  return words.filter((word) => longest.includes(word));
-}
-
-/** Opens the app with every list filled. Questions are drawn the same way in each run. */
-export async function launchForTour(page: Page, settings: Partial<Settings> & { lang: Lang }): Promise<void> {
-  await page.addInitScript({ path: 'src/testing/seed-random.js' });
-  const listed = statesOf(longWords(settings.lang), { favorite: true, marked: true, difficulty: 2 });
-  const known = statesOf(wordsOf(firstLesson).slice(0, 3), { known: true });
-  await launch(page, { settings, wordStates: [...listed, ...known] });
-}
 
 async function visitLessons({ page, menus, look, back }: Guide): Promise<void> {
   await bookCard(page, firstLesson.bookId).click();
@@ -54,6 +39,9 @@ async function visitLessons({ page, menus, look, back }: Guide): Promise<void> {
   await look('lesson');
   await button(page, menus.list.hideTranslations).click();
   await look('lesson with translations hidden');
+  await button(page, menus.quiz.options).click();
+  await expect(byId(page, 'question-count')).toBeVisible();
+  await look('quiz options');
   await back();
   await back();
 
@@ -75,6 +63,7 @@ async function visitLists({ page, menus, look, back }: Guide, state: 'full' | 'e
     await tile(page, menus.sources[kind]).click();
     const content = state === 'full' ? byId(page, 'word-row') : text(page, menus.list.empty[kind]);
     await expect(content.first()).toBeVisible();
+    await expect(byId(page, 'unmark-word')).toHaveCount(Number(kind === 'marked' && state === 'full'));
     await look(`${kind} list, ${state}`);
     await back();
   }
@@ -93,7 +82,13 @@ async function visitWords({ page, lang, menus, look, back }: Guide): Promise<voi
   }
   await back();
 
+  await button(page, menus.list.playAll).click();
+  await byId(page, 'player-pause').click();
+  await look('player');
+  await button(page, menus.player.close).click();
+
   await button(page, menus.cards.title).click();
+  await swipesLoaded(page);
   await look('flashcard front');
   await button(page, menus.cards.flip).click();
   await look('flashcard back');
@@ -103,6 +98,19 @@ async function visitWords({ page, lang, menus, look, back }: Guide): Promise<voi
   }
   await look('flashcard summary');
   await button(page, menus.done).click();
+  await back();
+}
+
+async function visitSearch({ page, lang, menus, look, back }: Guide): Promise<void> {
+  await byId(page, 'search-open').click();
+  await expect(text(page, menus.search.hint)).toBeVisible();
+  await look('search');
+  await byId(page, 'search-input').fill(required(longWords(lang)[0], 'long word').arabic);
+  await expect(byId(page, 'word-row').first()).toBeVisible();
+  await look('search with results');
+  await byId(page, 'search-input').fill('xqxqxq');
+  await expect(text(page, menus.search.noMatch)).toBeVisible();
+  await look('search with no match');
   await back();
 }
 
@@ -137,7 +145,21 @@ async function visitQuizzes({ page, menus, look, back }: Guide): Promise<void> {
   await expect(byId(page, 'quiz-next')).toBeVisible();
   await finishQuiz(page);
   await look('result with nothing missed');
+  await button(page, menus.unmarking.unmark(await byId(page, 'unmark-word').count())).click();
+  await expect(button(page, menus.undo)).toBeVisible();
+  await look('result after unmarking');
   await button(page, menus.done).click();
+  await back();
+}
+
+async function visitPerfectResult({ page, menus, look, back }: Guide): Promise<void> {
+  await openLesson(page, shortLesson);
+  await quizButton(page, menus.quiz.thisLesson).click();
+  await finishQuiz(page);
+  await expect(byId(page, 'now-known')).toBeVisible();
+  await look('perfect result');
+  await button(page, menus.done).click();
+  await back();
   await back();
 }
 
@@ -167,7 +189,7 @@ async function visitSettings({ page, menus: { settings, home, cancel }, look, ba
   await page.getByRole('tab', { name: home }).click();
 }
 
-/** From Home, after `launchForTour`. */
+/** From Home, after `launchWithLongWords`. */
 export async function tourFromHome(page: Page, lang: Lang, look: Look): Promise<void> {
   const menus = MENUS[lang];
   const guide = { page, lang, menus, look, back: () => button(page, menus.back).click() };
@@ -176,6 +198,8 @@ export async function tourFromHome(page: Page, lang: Lang, look: Look): Promise<
   await visitLessons(guide);
   await visitLists(guide, 'full');
   await visitWords(guide);
+  await visitSearch(guide);
+  await visitPerfectResult(guide);
   await visitQuizzes(guide);
   await visitConjugation(guide);
   await visitSettings(guide);
@@ -185,7 +209,7 @@ export async function tourFromHome(page: Page, lang: Lang, look: Look): Promise<
 
 /** The picker follows the browser's locale, so set that to `lang` too. */
 export async function tour(page: Page, lang: Lang, look: Look): Promise<void> {
-  await launchForTour(page, { lang, onboarded: false });
+  await launchWithLongWords(page, { lang, onboarded: false });
   await expect(heading(page, MENUS[lang].chooseLanguage)).toBeVisible();
   await look('language picker');
   await radio(page, OWN_NAMES[lang]).click();
