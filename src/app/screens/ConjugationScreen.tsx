@@ -1,6 +1,6 @@
 // The three example verbs, in the past and the present.
 
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 
 import { ArabicText } from '@/components/ArabicText';
 import { ColoredPieces } from '@/components/conjugation/ColoredPieces';
@@ -12,10 +12,12 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { FormRow } from '@/components/words/FormRow';
 import { useMenus } from '@/context/presentation-context';
 import { useLexicon } from '@/hooks/use-lexicon';
-import { TENSES, type Tense } from '@/models/content';
+import { PERSONS, TENSES, type Tense } from '@/models/content';
 import { PRONOUNS } from '@/models/pronouns';
 import { splitAtRoot } from '@/models/root-letters';
 import type { ScreenProps } from '@/navigation/routes';
+
+const FORMS_IN_VIEW = 6;
 
 export function ConjugationScreen({ route }: ScreenProps<'Conjugation'>): ReactElement {
   const { conjugation } = useMenus();
@@ -23,7 +25,9 @@ export function ConjugationScreen({ route }: ScreenProps<'Conjugation'>): ReactE
   const verbIds = lexicon.verbs.map((verb) => verb.id);
   const [verbId, setVerbId] = useState(route.params?.verbId ?? verbIds[0] ?? '');
   const [tense, setTense] = useState<Tense>('past');
-  const forms = lexicon.formsOf(verbId, tense);
+  // The rows below the fold follow the first frame, which halves the views that a phone makes before it.
+  const drawnCount = useDeferredValue<number>(PERSONS.length, FORMS_IN_VIEW);
+  const forms = lexicon.formsOf(verbId, tense).slice(0, drawnCount);
 
   return (
     <Screen title={conjugation.title}>
@@ -34,7 +38,7 @@ export function ConjugationScreen({ route }: ScreenProps<'Conjugation'>): ReactE
           value={verbId}
           onChange={setVerbId}
           label={(id, tone) => (
-            <ArabicText size="inline" tone={tone} isCentered>
+            <ArabicText size="inline" tone={tone} align="center">
               {lexicon.formsOf(id, 'past')[0]?.arabic}
             </ArabicText>
           )}
