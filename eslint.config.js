@@ -27,6 +27,12 @@ const WHOLE_LODASH = {
   name: 'lodash',
   message: "Import one function, as 'lodash/shuffle': Metro bundles the whole index.",
 };
+const WITHOUT_CLASSES = {
+  name: 'react-native',
+  importNames: ['Pressable', 'ScrollView', 'TextInput', 'View'],
+  allowTypeImports: true,
+  message: 'This one ignores className. Import it from components/ui/styled.',
+};
 const REACT_AND_EXPO = { regex: '^@?(react|expo)', message: 'Rules are free of React and Expo.' };
 
 const bannedClass = (pattern, message) =>
@@ -54,7 +60,7 @@ module.exports = defineConfig([
           'newlines-between': 'always',
         },
       ],
-      'no-restricted-imports': ['error', { paths: [WHOLE_LODASH] }],
+      'no-restricted-imports': ['error', { paths: [WHOLE_LODASH, WITHOUT_CLASSES] }],
       'no-restricted-syntax': [
         'error',
         ...bannedClass(
@@ -72,6 +78,7 @@ module.exports = defineConfig([
       ],
     },
   },
+  { files: ['src/components/ui/styled.ts'], rules: { 'no-restricted-imports': 'off' } },
   {
     files: ['src/models/**'],
     rules: { 'no-restricted-imports': ['error', { paths: [WHOLE_LODASH], patterns: [REACT_AND_EXPO] }] },

@@ -2,10 +2,11 @@
 
 import { ActionSheetProvider } from '@expo/react-native-action-sheet';
 import type { ReactElement } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { Toast } from '@/components/Toast';
+import { View } from '@/components/ui/styled';
 import type { Services } from '@/context/services';
 import { ServicesContext } from '@/context/services-context';
 

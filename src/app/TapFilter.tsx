@@ -1,8 +1,9 @@
 // Takes the touches that the tap gate refuses, before any control, sheet or tab sees them.
 
 import type { PropsWithChildren, ReactElement } from 'react';
-import { View, type GestureResponderEvent } from 'react-native';
+import { type GestureResponderEvent } from 'react-native';
 
+import { View } from '@/components/ui/styled';
 import { tapGate } from '@/context/tap-gate';
 
 function isRefused({ nativeEvent }: GestureResponderEvent): boolean {

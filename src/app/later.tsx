@@ -19,7 +19,7 @@ function Waiting(): ReactElement {
   const { loading } = useMenus();
   return (
     <Screen title={loading}>
-      <ActivityIndicator aria-label={loading} className="flex-1" color={usePalette().brand} />
+      <ActivityIndicator aria-label={loading} style={{ flex: 1 }} color={usePalette().brand} />
     </Screen>
   );
 }

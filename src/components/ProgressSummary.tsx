@@ -1,7 +1,6 @@
 // A title with how many of its words are known, in figures and as a bar.
 
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { useMenus } from '@/context/presentation-context';
 import { useIsCramped } from '@/hooks/use-is-cramped';
@@ -11,6 +10,7 @@ import { percent } from '@/models/progress';
 import { Icon } from './ui/Icon';
 import { Label } from './ui/Label';
 import { ProgressBar } from './ui/ProgressBar';
+import { View } from './ui/styled';
 
 type ProgressSummaryProps = {
   title: ReactNode;
@@ -30,7 +30,7 @@ export function ProgressSummary({ title, wordIds, detail, className }: ProgressS
   return (
     <View className={className}>
       <View className="flex-row items-center gap-1.5">
-        <Label size="title" className="flex-1 font-bold">
+        <Label size="title" width="rest" weight="bold">
           {title}
         </Label>
         {share === 100 ? <Icon name="tick" color="good" size={18} /> : null}
@@ -40,7 +40,7 @@ export function ProgressSummary({ title, wordIds, detail, className }: ProgressS
           </Label>
         )}
       </View>
-      <Label size="caption" tone="soft" className={hasWords ? 'pb-1.5 pt-0.5' : 'pt-0.5'}>
+      <Label size="caption" tone="soft" style={{ paddingTop: 2, paddingBottom: hasWords ? 6 : 0 }}>
         {[detail, counts, isCramped && figure].filter(Boolean).join(' · ')}
       </Label>
       {hasWords ? <ProgressBar percent={share} /> : null}

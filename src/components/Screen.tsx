@@ -2,7 +2,6 @@
 
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type PropsWithChildren, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useMenus } from '@/context/presentation-context';
@@ -10,6 +9,7 @@ import { useStack } from '@/navigation/routes';
 
 import { Header, type HeaderProps } from './ui/Header';
 import { IconButton } from './ui/IconButton';
+import { View } from './ui/styled';
 
 function BackButton(): ReactElement {
   const stack = useStack();

@@ -1,7 +1,7 @@
 // Shows the latest notice for a few seconds, above whatever screen is open.
 
 import { useEffect, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
@@ -10,6 +10,7 @@ import { useServices } from '@/context/services-context';
 import { useAnnouncement } from '@/hooks/use-announcement';
 
 import { Label } from './ui/Label';
+import { View } from './ui/styled';
 import { Tappable } from './ui/Tappable';
 
 const MIN_SHOWN_MS = 3500;
@@ -58,12 +59,12 @@ export function Toast(): ReactElement | null {
       ]}
     >
       <View className="max-w-full flex-row flex-wrap items-center justify-end gap-x-4 rounded-card bg-ink px-4">
-        <Label role="alert" tone="page" className="max-w-page shrink py-3">
+        <Label role="alert" tone="page" style={{ paddingVertical: 12 }}>
           {message}
         </Label>
         {shown.undo ? (
           <Tappable className="justify-center" onPress={undo}>
-            <Label tone="page" className="font-bold underline">
+            <Label tone="page" weight="bold" style={{ textDecorationLine: 'underline' }}>
               {menus.undo}
             </Label>
           </Tappable>

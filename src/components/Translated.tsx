@@ -2,24 +2,34 @@
 
 import type { ReactElement, ReactNode } from 'react';
 
-import { useLang } from '@/context/presentation-context';
+import { useLang, usePalette } from '@/context/presentation-context';
 import { localize, type Localized } from '@/models/language';
 
 import { Label } from './ui/Label';
 
 type TranslatedProps = { texts: Localized; render?: (text: string) => ReactNode };
 
-export function Translated({ texts, render }: TranslatedProps): ReactElement {
-  const { text, isFallback } = localize(texts, useLang());
+function EnglishBadge(): ReactElement {
   return (
+    <Label
+      testID="fallback-badge"
+      size="caption"
+      weight="semibold"
+      style={{ backgroundColor: usePalette().line }}
+    >
+      {'\u00a0EN\u00a0'}
+    </Label>
+  );
+}
+
+export function Translated({ texts, render }: TranslatedProps): ReactNode {
+  const { text, isFallback } = localize(texts, useLang());
+  const shown = render ? render(text) : text;
+  return isFallback ? (
     <>
-      {render ? render(text) : text}
-      {isFallback ? ' ' : null}
-      {isFallback ? (
-        <Label testID="fallback-badge" size="caption" className="rounded-card bg-line font-semibold">
-          {'\u00a0EN\u00a0'}
-        </Label>
-      ) : null}
+      {shown} <EnglishBadge />
     </>
+  ) : (
+    shown
   );
 }

@@ -36,7 +36,7 @@ export const typographyAt = memoize((scale: number): Typography => {
   const arabic = mapValues(ARABIC_SIZES, (size, name): TextStyle => {
     const fontSize = Math.min(size * scale, Math.max(size, MAX_ARABIC_PX));
     const lineHeight = name === 'note' ? noteLine : Math.ceil(fontSize * ARABIC_LINE_HEIGHT);
-    return { fontFamily: ARABIC_FONT, fontSize, lineHeight, writingDirection: 'rtl' };
+    return { fontFamily: ARABIC_FONT, fontSize, lineHeight, paddingHorizontal: 4, writingDirection: 'rtl' };
   });
   return { text: StyleSheet.create(text), arabic: StyleSheet.create(arabic) };
 });

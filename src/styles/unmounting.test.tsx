@@ -1,6 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
-import { View } from 'react-native';
 import { rootVariables, StyleCollection } from 'react-native-css/native-internal';
+
+import { View } from '@/components/ui/styled';
 
 // Without the patch in patches/, react-native-css holds on to every element that it has ever styled.
 test('an element that leaves the screen is let go', () => {

@@ -1,7 +1,6 @@
 // Makes Jest resemble a phone: real class styles, stand-ins for native modules, and no console output allowed.
 
 import { cleanup } from '@testing-library/react-native';
-import pick from 'lodash/pick';
 
 jest.mock('expo-localization', () => ({ getLocales: jest.fn() }));
 jest.mock('expo-system-ui', () => ({ setBackgroundColorAsync: async () => {} }));
@@ -29,21 +28,7 @@ jest.mock('react-native/Libraries/Utilities/NativeAppearance', () => {
   };
 });
 
-// As Metro does, hand out the components that understand className. They load first, to wrap the real ones.
 const reactNative = jest.requireActual('react-native');
-const styled = pick(jest.requireActual('react-native-css/components'), [
-  'ActivityIndicator',
-  'KeyboardAvoidingView',
-  'Pressable',
-  'ScrollView',
-  'Text',
-  'TextInput',
-  'View',
-]);
-jest.doMock(
-  'react-native',
-  () => new Proxy(reactNative, { get: (real, name) => styled[name] ?? real[name] }),
-);
 jest
   .requireActual('react-native-css/native-internal')
   .StyleCollection.inject(JSON.parse(process.env.PHONE_STYLES));

@@ -27,14 +27,14 @@ export function AboutAppScreen(): ReactElement {
       <Page tabIndex={0}>
         <RowGroup>
           {STATEMENTS.map((statement) => (
-            <Label key={statement} className="p-3.5">
+            <Label key={statement} style={{ padding: 14 }}>
               {about[statement]}
             </Label>
           ))}
         </RowGroup>
         {CREDITS.map(([role, names]) => (
           <Section key={role} caption={about[role]}>
-            <Label className="px-1">{names}</Label>
+            <Label style={{ paddingHorizontal: 4 }}>{names}</Label>
           </Section>
         ))}
       </Page>

@@ -1,7 +1,6 @@
 // A deck of flashcards, and its summary.
 
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { DeckSummary } from '@/components/flashcards/DeckSummary';
 import { Flashcard } from '@/components/flashcards/Flashcard';
@@ -12,6 +11,7 @@ import { Footer } from '@/components/ui/Footer';
 import { Hint } from '@/components/ui/Hint';
 import { IconButton } from '@/components/ui/IconButton';
 import { ProgressBar } from '@/components/ui/ProgressBar';
+import { View } from '@/components/ui/styled';
 import { SwipeArea } from '@/components/ui/Swipeable';
 import { useMenus } from '@/context/presentation-context';
 import { useDeck } from '@/hooks/use-deck';

@@ -19,7 +19,7 @@ export function LanguageScreen(): ReactElement {
     <Screen title={menus.appName} leading={null}>
       <Page>
         <WordHero arabic={WELCOME} />
-        <Label role="heading" size="heading" className="pb-3 text-center font-bold">
+        <Label role="heading" size="heading" align="center" weight="bold" style={{ paddingBottom: 12 }}>
           {menus.chooseLanguage}
         </Label>
         <LanguageRows onChoose={(lang) => changeSettings({ lang, onboarded: true })} />

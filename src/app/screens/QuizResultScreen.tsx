@@ -1,7 +1,6 @@
 // A round's score, its missed words, what it gained, and what to do next.
 
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { Gains } from '@/components/quiz/Gains';
 import { NextSteps } from '@/components/quiz/NextSteps';
@@ -11,6 +10,7 @@ import { Screen } from '@/components/Screen';
 import { Columns } from '@/components/ui/Columns';
 import { Section } from '@/components/ui/Section';
 import { StatTile } from '@/components/ui/StatTile';
+import { View } from '@/components/ui/styled';
 import { UnmarkOffer } from '@/components/words/UnmarkOffer';
 import { WordList } from '@/components/words/WordList';
 import { useMenus } from '@/context/presentation-context';

@@ -1,7 +1,6 @@
 // A quiz, one question at a time.
 
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { QuestionPage } from '@/components/quiz/QuestionPage';
 import { VerdictAnnouncement } from '@/components/quiz/VerdictAnnouncement';
@@ -10,6 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { Footer } from '@/components/ui/Footer';
 import { IconButton } from '@/components/ui/IconButton';
 import { ProgressBar } from '@/components/ui/ProgressBar';
+import { View } from '@/components/ui/styled';
 import { useMenus } from '@/context/presentation-context';
 import { useQuizSession } from '@/hooks/use-quiz-session';
 import { useAutoplay } from '@/hooks/use-speaker';

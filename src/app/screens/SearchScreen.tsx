@@ -1,10 +1,11 @@
 // Looking up any word of the course.
 
 import { useDeferredValue, useState, type ReactElement } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native';
 
 import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/ui/SearchField';
+import { View } from '@/components/ui/styled';
 import { SearchResults } from '@/components/words/SearchResults';
 import { useMenus } from '@/context/presentation-context';
 
@@ -15,7 +16,7 @@ export function SearchScreen(): ReactElement {
   const searched = useDeferredValue(query);
   return (
     // Android needs the padding too, as it does not resize a window that runs edge to edge.
-    <KeyboardAvoidingView behavior="padding" className="flex-1">
+    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
       <Screen title={search.title}>
         <View className="px-4 pt-2.5">
           <SearchField

@@ -49,7 +49,7 @@ export function WordListScreen({ route, navigation }: ScreenProps<'WordList'>): 
         wordIds={shownIds}
         onRemove={kind === 'difficult' ? removeDifficult : undefined}
         summary={
-          <Label size="caption" tone="soft" className="px-1">
+          <Label size="caption" tone="soft" style={{ paddingHorizontal: 4 }}>
             {`${words(size)} · ${list.orders[listOrder]}`}
           </Label>
         }

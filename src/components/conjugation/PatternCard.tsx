@@ -1,7 +1,6 @@
 // A verb's meaning, its root letters in their colours, and the note on its pattern.
 
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { useMenus } from '@/context/presentation-context';
 import type { ConjugationVerb } from '@/models/content';
@@ -13,6 +12,7 @@ import { Translated } from '../Translated';
 import { ColoredPieces } from './ColoredPieces';
 import { Card } from '../ui/Card';
 import { Label } from '../ui/Label';
+import { View } from '../ui/styled';
 
 function withArabicRuns(sentence: string): ReactNode {
   return scriptRuns(sentence).map(({ text, isArabic }, index) =>
@@ -31,14 +31,14 @@ export function PatternCard({ verb }: { verb: ConjugationVerb }): ReactElement {
     <Card className="px-3.5 pb-2 pt-1">
       <View className="flex-row flex-wrap items-center gap-x-2">
         <View className="max-w-full pt-1.5">
-          <Label size="title" className="font-bold">
+          <Label size="title" weight="bold">
             <Translated texts={verb.meaning} />
           </Label>
           <Label size="caption" tone="soft">
             {useMenus().conjugation.root}
           </Label>
         </View>
-        <ArabicText size="row" className="grow">
+        <ArabicText size="row" width="grow">
           <ColoredPieces pieces={rootPieces(verb.root)} />
         </ArabicText>
       </View>

@@ -1,7 +1,6 @@
 // One card: its front plays on a tap, and its back shows the translation and the other form.
 
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
 
 import { useMenus } from '@/context/presentation-context';
 import { useIsShort } from '@/hooks/use-is-cramped';
@@ -10,6 +9,7 @@ import type { Word } from '@/models/content';
 
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
+import { ScrollView, View } from '../ui/styled';
 import { Swipeable } from '../ui/Swipeable';
 import { Tappable } from '../ui/Tappable';
 import { OtherFormChip } from '../words/FormChip';
@@ -33,11 +33,11 @@ function Back({ word }: { word: Word }): ReactElement {
     <View className={isShort ? 'flex-col-reverse' : 'gap-5'}>
       <View>
         <WordHero arabic={word.arabic} isSmaller={isShort} />
-        <Transliteration size="title" className="text-center">
+        <Transliteration size="title" align="center">
           {word.transliteration}
         </Transliteration>
       </View>
-      <WordMeaning word={word} />
+      <WordMeaning word={word} align="center" />
     </View>
   );
 }

@@ -1,7 +1,6 @@
 // A book, with its number in Arabic and its progress.
 
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { useMenus } from '@/context/presentation-context';
 import { useServices } from '@/context/services-context';
@@ -14,6 +13,7 @@ import { ArabicText } from '../ArabicText';
 import { ProgressSummary } from '../ProgressSummary';
 import { Translated } from '../Translated';
 import { TappableCard } from '../ui/Card';
+import { View } from '../ui/styled';
 
 export function BookCard({ book }: { book: Book }): ReactElement {
   const { catalog } = useServices();
@@ -27,7 +27,12 @@ export function BookCard({ book }: { book: Book }): ReactElement {
       onPress={() => stack.navigate('Book', { bookId: book.id })}
     >
       <View aria-hidden className="h-12 w-12 justify-center rounded-card bg-fill">
-        <ArabicText size={isCramped ? 'inline' : 'choice'} tone="onfill" isCentered className="-my-6">
+        <ArabicText
+          size={isCramped ? 'inline' : 'choice'}
+          tone="onfill"
+          align="center"
+          style={{ marginVertical: -24 }}
+        >
           {inArabicDigits(book.order)}
         </ArabicText>
       </View>

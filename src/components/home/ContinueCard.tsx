@@ -13,11 +13,11 @@ import { planReview } from '@/models/quiz-scopes';
 import { dueWordIds } from '@/models/schedule';
 import { useStack } from '@/navigation/routes';
 
+import { NextLesson } from './NextLesson';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Columns } from '../ui/Columns';
 import { Label } from '../ui/Label';
-import { NextLesson } from './NextLesson';
 
 export function ContinueCard(): ReactElement {
   const { catalog } = useServices();
@@ -35,7 +35,7 @@ export function ContinueCard(): ReactElement {
       {place ? (
         <NextLesson place={place} />
       ) : (
-        <Label size="title" className="py-4 font-bold">
+        <Label size="title" weight="bold" style={{ paddingVertical: 16 }}>
           {today.courseKnown}
         </Label>
       )}

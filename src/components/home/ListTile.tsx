@@ -1,7 +1,6 @@
 // The tile of one of the learner's lists, with its size.
 
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { useMenus } from '@/context/presentation-context';
 import { useListSize } from '@/hooks/use-records';
@@ -12,6 +11,7 @@ import { LIST_ICONS } from '../list-icons';
 import { TappableCard } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Label } from '../ui/Label';
+import { View } from '../ui/styled';
 
 export function ListTile({ kind }: { kind: ListKind }): ReactElement {
   const menus = useMenus();
@@ -24,7 +24,7 @@ export function ListTile({ kind }: { kind: ListKind }): ReactElement {
     >
       <Icon {...LIST_ICONS[kind]} />
       <View className="flex-1">
-        <Label className="font-bold">{menus.sources[kind]}</Label>
+        <Label weight="bold">{menus.sources[kind]}</Label>
         <Label size="caption" tone="soft">
           {menus.words(size)}
         </Label>

@@ -1,7 +1,6 @@
 // Home's way into the marked words: the list, or their quiz in one tap.
 
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { useMenus, useTypography } from '@/context/presentation-context';
 import { useServices } from '@/context/services-context';
@@ -18,6 +17,7 @@ import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Label } from '../ui/Label';
+import { View } from '../ui/styled';
 import { Tappable } from '../ui/Tappable';
 
 const MOST_SHOWN = 4;
@@ -34,7 +34,7 @@ function LatestMarked(): ReactElement {
   return (
     <View aria-hidden className="-mt-2 flex-row-reverse flex-wrap gap-x-5 overflow-hidden" style={{ height }}>
       {latest.map(({ id, arabic }) => (
-        <ArabicText key={id} size="inline" numberOfLines={1} className="shrink">
+        <ArabicText key={id} size="inline" numberOfLines={1}>
           {arabic}
         </ArabicText>
       ))}
@@ -55,12 +55,12 @@ export function MarkedCard(): ReactElement {
         <View className="flex-row items-center gap-2 py-2">
           <Icon {...LIST_ICONS.marked} />
           <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
-            <Label className="shrink font-bold">{menus.sources.marked}</Label>
+            <Label weight="bold">{menus.sources.marked}</Label>
             <Label size="caption" tone="soft">
               {menus.words(size)}
             </Label>
             {isReady ? null : (
-              <Label size="caption" tone="soft" className="w-full">
+              <Label size="caption" tone="soft" width="line">
                 {menus.today.flagMore(MIN_SOURCE_WORDS - size, size === 0)}
               </Label>
             )}

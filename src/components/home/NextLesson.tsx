@@ -1,7 +1,6 @@
 // Names the lesson that Continue opens, beside one of its words.
 
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { useMenus } from '@/context/presentation-context';
 import { useServices } from '@/context/services-context';
@@ -14,9 +13,11 @@ import type { StudyPlace } from '@/models/parts';
 import { ArabicText } from '../ArabicText';
 import { Translated } from '../Translated';
 import { Label } from '../ui/Label';
+import { View } from '../ui/styled';
 
 // With its vowel marks. A longer word would not fit the place that is kept for it.
 const MOST_CHARACTERS = 9;
+const A_THIRD = { width: '33%', flexShrink: 0 } as const;
 
 export function NextLesson({ place }: { place: StudyPlace }): ReactElement {
   const { catalog, lexicon } = useServices();
@@ -36,12 +37,12 @@ export function NextLesson({ place }: { place: StudyPlace }): ReactElement {
         <Label size="caption" tone="soft">
           {known > 0 ? `${name} · ${menus.shortKnownOf(known, wordIds.length)}` : name}
         </Label>
-        <Label size="title" className="font-bold">
+        <Label size="title" weight="bold">
           <Translated texts={titles} />
         </Label>
       </View>
       {/* Its box is there before the words are, so that nothing moves when they come. */}
-      <ArabicText size="row" tone="brand" numberOfLines={1} className={isCramped ? '' : 'w-1/3 shrink-0'}>
+      <ArabicText size="row" tone="brand" numberOfLines={1} style={isCramped ? null : A_THIRD}>
         {arabic ?? '\u00a0'}
       </ArabicText>
     </View>

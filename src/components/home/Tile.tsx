@@ -13,7 +13,7 @@ export function Tile({ icon, title, onPress }: TileProps): ReactElement {
   return (
     <TappableCard className="grow items-center justify-center py-1.5" onPress={onPress}>
       <Icon name={icon} color="brand" size={22} />
-      <Label size="caption" className="text-center font-bold">
+      <Label size="caption" align="center" weight="bold">
         {title}
       </Label>
     </TappableCard>

@@ -2,7 +2,6 @@
 
 import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { Recital } from '@/audio/recital';
@@ -11,11 +10,12 @@ import { useIsCramped } from '@/hooks/use-is-cramped';
 
 import { ArabicText } from '../ArabicText';
 import { Translated } from '../Translated';
+import { PlayerSwitches } from './PlayerSwitches';
 import { IconButton } from '../ui/IconButton';
 import { Label } from '../ui/Label';
+import { View } from '../ui/styled';
 import { TagToggle } from '../words/TagToggle';
 import type { SelfTest } from '../words/use-self-test';
-import { PlayerSwitches } from './PlayerSwitches';
 
 /** A screen that times out sends the app to the background, which would end the sound. */
 function KeepScreenAwake(): null {
@@ -46,7 +46,7 @@ export function PlayerBar({
         <View className="flex-1 flex-row flex-wrap-reverse items-center gap-x-2">
           <View className="shrink grow basis-28">
             {isCramped || selfTest.isConcealed(word.id) ? null : (
-              <Label numberOfLines={1} className="font-bold">
+              <Label numberOfLines={1} weight="bold">
                 <Translated texts={word.translations} />
               </Label>
             )}
@@ -54,7 +54,7 @@ export function PlayerBar({
               {placeOf(index + 1, words.length)}
             </Label>
           </View>
-          <ArabicText size={isCramped ? 'inline' : 'line'} className="shrink grow">
+          <ArabicText size={isCramped ? 'inline' : 'line'} width="grow">
             {word.arabic}
           </ArabicText>
         </View>

@@ -1,7 +1,6 @@
 // Slow, Loop and Forms, which "Play all" remembers.
 
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { useMenus } from '@/context/presentation-context';
 import { useIsCramped } from '@/hooks/use-is-cramped';
@@ -10,6 +9,7 @@ import type { PlayOptions } from '@/models/settings';
 
 import { Icon } from '../ui/Icon';
 import { Label } from '../ui/Label';
+import { View } from '../ui/styled';
 import { Tappable } from '../ui/Tappable';
 
 function PlayerSwitch({

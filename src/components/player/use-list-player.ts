@@ -10,8 +10,8 @@ import { useServices } from '@/context/services-context';
 import { useLexicon } from '@/hooks/use-lexicon';
 import { PAGE_SPACING } from '@/styles/spacing';
 
-import type { ListWiring } from '../ui/ListPage';
 import { watchHand } from './watch-hand';
+import type { ListWiring } from '../ui/ListPage';
 
 type ListPlayer = { recital: Recital; playFromView: () => void; wiring: ListWiring; touchProps: ViewProps };
 

@@ -1,7 +1,6 @@
 // One book of the builder's lesson tree.
 
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { useLang, useMenus } from '@/context/presentation-context';
 import { useServices } from '@/context/services-context';
@@ -15,6 +14,7 @@ import { Translated } from '../Translated';
 import { GroupRow } from '../ui/GroupRow';
 import { IconButton } from '../ui/IconButton';
 import { RowGroup } from '../ui/RowGroup';
+import { View } from '../ui/styled';
 
 type BookBranchProps = { book: Book; selected: ReadonlySet<number>; onToggle: (lessonIds: number[]) => void };
 

@@ -1,7 +1,6 @@
 // One of a question's four choices, with its verdict once the question is answered.
 
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { useMenus } from '@/context/presentation-context';
 import { useIsShort } from '@/hooks/use-is-cramped';
@@ -12,6 +11,7 @@ import { ArabicText } from '../ArabicText';
 import { TappableCard } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Label } from '../ui/Label';
+import { View } from '../ui/styled';
 import type { TappableProps } from '../ui/Tappable';
 import { WordMeaning } from '../words/WordMeaning';
 
@@ -22,9 +22,9 @@ function VerdictNote({ word, isArabic, isRight }: Face & { isRight: boolean }): 
   const { quiz } = useMenus();
   const tone = isRight ? 'good' : 'bad';
   const truth = isArabic ? (
-    <WordMeaning word={word} size="caption" className="shrink" />
+    <WordMeaning word={word} size="caption" />
   ) : (
-    <ArabicText size="inline" className="-my-1.5 shrink">
+    <ArabicText size="inline" style={{ marginVertical: -6 }}>
       {word.arabic}
     </ArabicText>
   );
@@ -32,7 +32,7 @@ function VerdictNote({ word, isArabic, isRight }: Face & { isRight: boolean }): 
     <View className={isArabic ? 'shrink py-0.5' : 'shrink flex-row-reverse flex-wrap items-center gap-x-1'}>
       <View className="shrink flex-row items-center gap-1">
         <Icon name={isRight ? 'tick' : 'cross'} color={tone} size={18} />
-        <Label size="caption" tone={tone} className="shrink font-semibold">
+        <Label size="caption" tone={tone} weight="semibold">
           {isRight ? quiz.correctAnswer : quiz.wrong}
         </Label>
       </View>
@@ -60,11 +60,16 @@ export function Choice({
       className={`${isShort ? 'min-h-12' : 'min-h-17'} flex-wrap content-center items-center justify-end gap-x-2 px-3.5 ${row}`}
     >
       {isArabic ? (
-        <ArabicText size={isShort ? 'line' : 'choice'} className="shrink grow">
+        <ArabicText size={isShort ? 'line' : 'choice'} width="grow">
           {word.arabic}
         </ArabicText>
       ) : (
-        <WordMeaning word={word} size={isShort ? 'body' : 'title'} className="shrink grow py-1" />
+        <WordMeaning
+          word={word}
+          size={isShort ? 'body' : 'title'}
+          width="grow"
+          style={{ paddingVertical: 4 }}
+        />
       )}
       {isJudged ? <VerdictNote word={word} isArabic={isArabic} isRight={verdict === 'right'} /> : null}
     </TappableCard>

@@ -33,7 +33,7 @@ export function CountPicker({ asked, sourceSize, onChange }: CountPickerProps): 
           disabled={count <= MIN_ASKED}
           onPress={() => stepTo(count - 1)}
         />
-        <Label testID="question-count" size="heading" className="font-bold">
+        <Label testID="question-count" size="heading" weight="bold">
           {count}
         </Label>
         <IconButton

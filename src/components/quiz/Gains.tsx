@@ -2,7 +2,6 @@
 
 import difference from 'lodash/difference';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { useMenus } from '@/context/presentation-context';
 import { useServices } from '@/context/services-context';
@@ -15,6 +14,7 @@ import { CONTROL_PX } from '@/styles/spacing';
 import { ArabicText } from '../ArabicText';
 import { Card } from '../ui/Card';
 import { Section } from '../ui/Section';
+import { View } from '../ui/styled';
 import { TagToggle } from '../words/TagToggle';
 import { WordMeaning } from '../words/WordMeaning';
 import { STANDING_PX, WordStanding } from '../words/WordStanding';
@@ -32,9 +32,9 @@ function WordGroup({ wordIds, showsRun, ...section }: WordGroupProps): ReactElem
         {wordIds.map(lexicon.word).map((word) => (
           <View key={word.id} className="flex-row items-center">
             <View accessible className="flex-1 flex-row flex-wrap items-center gap-x-1.5">
-              <WordMeaning word={word} size="body" besidePx={CONTROL_PX + STANDING_PX} className="shrink" />
+              <WordMeaning word={word} size="body" besidePx={CONTROL_PX + STANDING_PX} />
               <WordStanding wordId={word.id} showsRun={showsRun} />
-              <ArabicText size="inline" className="shrink grow">
+              <ArabicText size="inline" width="grow">
                 {word.arabic}
               </ArabicText>
             </View>

@@ -1,7 +1,7 @@
 // Flashcards and Quiz at the foot of a lesson or a list, with the quiz's direction and count.
 
 import { useEffect, useState, type ReactElement } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { useMenus } from '@/context/presentation-context';
 import { useIsCramped } from '@/hooks/use-is-cramped';
@@ -9,10 +9,11 @@ import { useSettings } from '@/hooks/use-records';
 import { canQuiz, questionCount } from '@/models/quiz';
 import { useStack } from '@/navigation/routes';
 
+import { QuizOptions } from './QuizOptions';
 import { Button } from '../ui/Button';
 import { Footer } from '../ui/Footer';
 import { SplitButton } from '../ui/SplitButton';
-import { QuizOptions } from './QuizOptions';
+import { ScrollView, View } from '../ui/styled';
 
 type PracticeBarProps = {
   cardCount: number;

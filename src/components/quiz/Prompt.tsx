@@ -1,7 +1,6 @@
 // A question's card. Until it is answered, it shows and says nothing that gives the answer away.
 
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { useMenus, useTypography } from '@/context/presentation-context';
 import { useIsShort } from '@/hooks/use-is-cramped';
@@ -13,6 +12,7 @@ import { Card } from '../ui/Card';
 import { Hint } from '../ui/Hint';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
+import { View } from '../ui/styled';
 import { FormChip, OtherFormChip } from '../words/FormChip';
 import { SpeakerButton } from '../words/SpeakerButton';
 import { TagToggle } from '../words/TagToggle';
@@ -32,7 +32,9 @@ function Cue({ question: { word, form }, rules, isAnswered }: PromptProps): Reac
       <WordMeaning
         word={word}
         size={isShort ? 'title' : 'heading'}
-        className="pt-2 text-center font-medium"
+        align="center"
+        weight="semibold"
+        style={{ paddingTop: 8 }}
       />
     );
   }
@@ -51,7 +53,7 @@ function Forms({ word, form }: Question): ReactElement {
   const { formOf } = useMenus().word;
   return (
     <>
-      <Transliteration size="body" className="shrink text-center">
+      <Transliteration size="body" align="center">
         {(form ?? word).transliteration}
       </Transliteration>
       {form ? <FormChip form={word} caption={formOf[form.kind]} /> : <OtherFormChip word={word} />}

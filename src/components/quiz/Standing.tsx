@@ -25,7 +25,7 @@ export function Standing({ plan, leftCount, isPerfect }: StandingProps): ReactEl
         <ProgressSummary className="pb-2" title={<LessonTitle lesson={lesson} />} wordIds={lesson.wordIds} />
       ) : null}
       {isPerfect ? (
-        <Label tone="good" className="font-semibold">
+        <Label tone="good" weight="semibold">
           {result.noneMissed}
         </Label>
       ) : null}

@@ -32,7 +32,7 @@ export function Button(props: ButtonProps): ReactElement {
       {...tappable}
     >
       {icon ? <Icon name={icon} color={iconColor ?? tone} size={20} /> : null}
-      <Label tone={tone} className="shrink text-center font-semibold">
+      <Label tone={tone} align="center" weight="semibold">
         {label}
       </Label>
     </Tappable>

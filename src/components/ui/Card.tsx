@@ -1,8 +1,9 @@
 // The flat, rounded ground that most things stand on.
 
 import type { ReactElement } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { type ViewProps } from 'react-native';
 
+import { View } from './styled';
 import { Tappable, type TappableProps } from './Tappable';
 
 // Each has a border, so that a change of look moves nothing.

@@ -1,9 +1,11 @@
 // Equal columns that stack when the text is too large for them.
 
 import { Children, type PropsWithChildren, type ReactElement } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { type ViewProps } from 'react-native';
 
 import { useIsCramped } from '@/hooks/use-is-cramped';
+
+import { View } from './styled';
 
 export function Columns({ children, ...view }: PropsWithChildren<ViewProps>): ReactElement {
   const isCramped = useIsCramped();

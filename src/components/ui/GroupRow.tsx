@@ -1,13 +1,13 @@
 // A tappable row of a RowGroup: a link, an action, a radio button or a checkbox.
 
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 
 import type { Checked } from '@/models/selection';
 
 import { Icon } from './Icon';
 import type { IconName } from './icon-names';
 import { Label } from './Label';
+import { View } from './styled';
 import { Tappable, type TappableProps } from './Tappable';
 
 type GroupRowProps = TappableProps & {
@@ -45,11 +45,11 @@ export function GroupRow({
     >
       {isSelectable ? <Icon name={selectionIcon(kind, checked)} color={checked ? 'brand' : 'soft'} /> : null}
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
-        <Label tone={kind === 'destructive' ? 'bad' : 'ink'} className="shrink py-1">
+        <Label tone={kind === 'destructive' ? 'bad' : 'ink'} style={{ paddingVertical: 4 }}>
           {label}
         </Label>
         {typeof value === 'string' ? (
-          <Label size="caption" tone="soft" className="shrink py-1">
+          <Label size="caption" tone="soft" style={{ paddingVertical: 4 }}>
             {value}
           </Label>
         ) : (

@@ -1,9 +1,9 @@
 // A screen's title bar. Unlike the native one, it wraps large text and names its buttons in the chosen language.
 
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { Label } from './Label';
+import { View } from './styled';
 
 export type HeaderProps = { title: ReactNode; leading?: ReactNode; trailing?: ReactNode };
 
@@ -11,7 +11,7 @@ export function Header({ title, leading, trailing }: HeaderProps): ReactElement 
   return (
     <View className="min-h-14 flex-row items-center border-b border-line px-1.5 py-1">
       <View className="w-11">{leading}</View>
-      <Label role="heading" size="bar" className="flex-1 text-center font-bold">
+      <Label role="heading" size="bar" width="rest" align="center" weight="bold">
         {title}
       </Label>
       <View className="w-11">{trailing}</View>

@@ -6,7 +6,7 @@ import { Label } from './Label';
 
 export function Hint({ children }: { children: string }): ReactElement {
   return (
-    <Label size="caption" tone="soft" className="text-center">
+    <Label size="caption" tone="soft" align="center">
       {children}
     </Label>
   );

@@ -20,7 +20,7 @@ const glyphStyle = memoize(
   (fontSize, color) => `${fontSize} ${color}`,
 );
 
-// The font is loaded at launch, so a plain Text does the job of the library's two stateful components.
+// The font is loaded at launch, so one plain Text spares a phone the library's two stateful components an icon.
 export function Icon({ name, color, size = 24 }: IconProps): ReactElement {
   return (
     <Text aria-hidden allowFontScaling={false} style={glyphStyle(size, usePalette()[color])}>

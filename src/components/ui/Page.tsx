@@ -1,9 +1,10 @@
 // The scrolling body of a screen. A child with `grow` takes its spare height.
 
 import type { ComponentPropsWithRef, ReactElement } from 'react';
-import { ScrollView } from 'react-native';
 
 import { PAGE_SPACING } from '@/styles/spacing';
+
+import { ScrollView } from './styled';
 
 const CONTENT = { ...PAGE_SPACING, flexGrow: 1 };
 

@@ -31,7 +31,7 @@ export function Pills<Option extends string | number>(props: PillsProps<Option>)
             className={`grow justify-center rounded-card border px-1 py-1 ${isChosen ? 'border-fill bg-fill' : 'border-line bg-surface'}`}
           >
             {typeof content === 'string' ? (
-              <Label size="caption" tone={tone} className="text-center font-semibold">
+              <Label size="caption" tone={tone} align="center" weight="semibold">
                 {content}
               </Label>
             ) : (

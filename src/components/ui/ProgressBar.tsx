@@ -1,9 +1,11 @@
 // A bar that pictures a figure which stands beside it in words.
 
 import { useEffect, useState, type ReactElement } from 'react';
-import { Animated, Platform, View } from 'react-native';
+import { Animated, Platform } from 'react-native';
 
 import { useIsMotionReduced, usePalette } from '@/context/presentation-context';
+
+import { View } from './styled';
 
 const FILL_MS = 200;
 

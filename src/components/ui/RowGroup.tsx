@@ -1,9 +1,10 @@
 // Rows on one card, parted by lines.
 
 import { Children, type ReactElement } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { type ViewProps } from 'react-native';
 
 import { Card } from './Card';
+import { View } from './styled';
 
 export function RowGroup({ children, ...view }: ViewProps): ReactElement {
   return (

@@ -1,13 +1,13 @@
 // A field that a list below it follows, with a button that clears it.
 
-import { useRef, type ReactElement } from 'react';
-import { TextInput } from 'react-native';
+import { useRef, type ComponentRef, type ReactElement } from 'react';
 
 import { usePalette, useScheme, useTypography } from '@/context/presentation-context';
 
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { TextInput } from './styled';
 
 type SearchFieldProps = {
   label: string;
@@ -21,7 +21,7 @@ type SearchFieldProps = {
 const NO_OUTLINE = { outlineStyle: 'solid', outlineWidth: 0 } as const;
 
 export function SearchField({ label, hint, clearLabel, value, onChange }: SearchFieldProps): ReactElement {
-  const input = useRef<TextInput>(null);
+  const input = useRef<ComponentRef<typeof TextInput>>(null);
   const { soft } = usePalette();
   const scheme = useScheme();
   const { text } = useTypography();

@@ -1,15 +1,22 @@
 // A caption over a part of a screen, with that part's own actions beside it.
 
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { Label } from './Label';
+import { View } from './styled';
 
 type SectionProps = PropsWithChildren<{ caption: string; actions?: ReactNode; testID?: string }>;
 
 export function Section({ caption, actions, testID, children }: SectionProps): ReactElement {
   const heading = (
-    <Label role="heading" size="caption" tone="soft" className="max-w-full grow px-1 font-semibold">
+    <Label
+      role="heading"
+      size="caption"
+      tone="soft"
+      width="grow"
+      weight="semibold"
+      style={{ paddingHorizontal: 4 }}
+    >
       {caption}
     </Label>
   );

@@ -1,11 +1,11 @@
 // A filled button that shows its settings under its label, with an arrow that opens them.
 
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { BUTTON_LOOKS } from './Button';
 import { IconButton } from './IconButton';
 import { Label } from './Label';
+import { View } from './styled';
 import { Tappable, type TappableProps } from './Tappable';
 
 type SplitButtonProps = TappableProps & {
@@ -19,11 +19,11 @@ export function SplitButton({ label, detail, arrow, ...tappable }: SplitButtonPr
   return (
     <View className={`min-h-12 shrink grow flex-row ${box}`}>
       <Tappable className="flex-1 justify-center px-1.5 py-1" {...tappable}>
-        <Label tone={tone} className="text-center font-semibold">
+        <Label tone={tone} align="center" weight="semibold">
           {label}
         </Label>
         {detail ? (
-          <Label size="caption" tone={tone} className="text-center">
+          <Label size="caption" tone={tone} align="center">
             {detail}
           </Label>
         ) : null}

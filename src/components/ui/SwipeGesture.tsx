@@ -1,7 +1,7 @@
 // Lets its content be dragged sideways on the UI thread, and reports a swipe that goes far enough.
 
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -9,6 +9,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { useIsMotionReduced } from '@/context/presentation-context';
 
 import { IsDraggedContext } from './drag-context';
+import { View } from './styled';
 
 export { GestureHandlerRootView as SwipeRoot } from 'react-native-gesture-handler';
 

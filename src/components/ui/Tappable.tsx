@@ -1,11 +1,11 @@
 // Anything that can be tapped: a button by default, large enough for a thumb, and dimmed while pressed.
 
 import { useContext, useLayoutEffect, useRef, type ComponentProps, type ReactElement } from 'react';
-import { Pressable } from 'react-native';
 
 import { tapGate } from '@/context/tap-gate';
 
 import { IsDraggedContext } from './drag-context';
+import { Pressable } from './styled';
 
 export type TappableProps = Omit<ComponentProps<typeof Pressable>, 'onPress'> & {
   onPress: () => void;

@@ -1,7 +1,6 @@
 // Another form of a word, which plays on a tap.
 
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { useMenus } from '@/context/presentation-context';
 import { useClip } from '@/hooks/use-speaker';
@@ -9,6 +8,7 @@ import { otherFormOf, type Spoken, type Word } from '@/models/content';
 
 import { ArabicText } from '../ArabicText';
 import { Label } from '../ui/Label';
+import { View } from '../ui/styled';
 import { Tappable } from '../ui/Tappable';
 
 type FormChipProps = {
@@ -33,9 +33,7 @@ export function FormChip({ form, caption, name }: FormChipProps): ReactElement {
       <Label size="caption" tone="soft">
         {caption}
       </Label>
-      <ArabicText size="inline" className="shrink">
-        {form.arabic}
-      </ArabicText>
+      <ArabicText size="inline">{form.arabic}</ArabicText>
     </Tappable>
   );
 }

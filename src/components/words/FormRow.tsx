@@ -1,7 +1,6 @@
 // One form of a word, such as its plural or a conjugated form, with its own speaker.
 
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 
 import type { Spoken } from '@/models/content';
 
@@ -9,6 +8,7 @@ import { ArabicText } from '../ArabicText';
 import { SpeakerButton } from './SpeakerButton';
 import { Transliteration } from './Transliteration';
 import { Label } from '../ui/Label';
+import { View } from '../ui/styled';
 
 type FormRowProps = {
   name: string;
@@ -25,7 +25,7 @@ export function FormRow({ name, form, arabic = form.arabic }: FormRowProps): Rea
           <Label>{name}</Label>
           <Transliteration>{form.transliteration}</Transliteration>
         </View>
-        <ArabicText size="choice" className="shrink grow">
+        <ArabicText size="choice" width="grow">
           {arabic}
         </ArabicText>
       </View>

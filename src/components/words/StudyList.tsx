@@ -1,18 +1,18 @@
 // The body of a lesson or a list: its tools, its words, and below them the player or the ways to practice.
 
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useMenus } from '@/context/presentation-context';
 import { useIsCramped, useIsShort } from '@/hooks/use-is-cramped';
 
+import { useSelfTest } from './use-self-test';
+import { WordList, type WordListProps } from './WordList';
 import { PlayerBar } from '../player/PlayerBar';
 import { RecitalPlaceContext } from '../player/recital-context';
 import { useListPlayer } from '../player/use-list-player';
 import { Chip } from '../ui/Chip';
-import { useSelfTest } from './use-self-test';
-import { WordList, type WordListProps } from './WordList';
+import { View } from '../ui/styled';
 
 type StudyListProps = WordListProps & {
   summary: ReactElement;

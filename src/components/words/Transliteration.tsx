@@ -2,15 +2,15 @@
 
 import type { ReactElement } from 'react';
 
-import { Label } from '../ui/Label';
 import { useFittedText, type Fitting } from './use-fitted-text';
+import { Label } from '../ui/Label';
 
 export function Transliteration(props: Fitting & { children: string }): ReactElement {
-  const { children, size = 'caption', besidePx, className = '' } = props;
-  const { text, label } = useFittedText(children, size, besidePx);
+  const { children, size = 'caption', besidePx, ...label } = props;
+  const fitted = useFittedText(children, size, besidePx);
   return (
-    <Label tone="soft" className={`italic ${className}`} {...label}>
-      {text}
+    <Label tone="soft" isItalic {...fitted.label} {...label}>
+      {fitted.text}
     </Label>
   );
 }

@@ -1,7 +1,6 @@
 // Names the marked words whose run is full, and unmarks those that the learner does not keep.
 
 import { useLayoutEffect, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { useMenus } from '@/context/presentation-context';
 import { tapGate } from '@/context/tap-gate';
@@ -10,13 +9,14 @@ import { useLexicon } from '@/hooks/use-lexicon';
 import { CONTROL_PX } from '@/styles/spacing';
 
 import { ArabicText } from '../ArabicText';
+import { useUnmarking } from './use-unmarking';
+import { WordMeaning } from './WordMeaning';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { GroupRow } from '../ui/GroupRow';
 import { Label } from '../ui/Label';
 import { Section } from '../ui/Section';
-import { useUnmarking } from './use-unmarking';
-import { WordMeaning } from './WordMeaning';
+import { View } from '../ui/styled';
 
 const MOST_UNFOLDED = 4;
 
@@ -59,9 +59,9 @@ export function UnmarkOffer({ wordIds, foldsMany }: UnmarkOfferProps): ReactElem
             key={word.id}
             testID="unmark-word"
             kind="checkbox"
-            label={<WordMeaning word={word} size="body" besidePx={CONTROL_PX} className="" />}
+            label={<WordMeaning word={word} size="body" besidePx={CONTROL_PX} />}
             value={
-              <ArabicText size="inline" className="shrink grow">
+              <ArabicText size="inline" width="grow">
                 {word.arabic}
               </ArabicText>
             }

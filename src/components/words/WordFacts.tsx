@@ -42,11 +42,11 @@ export function WordFacts({ word }: { word: Word }): ReactElement {
     <>
       <Card testID="word-detail" className="gap-1 p-3.5">
         <WordHero arabic={word.arabic} />
-        <Transliteration size="title" className="text-center">
+        <Transliteration size="title" align="center">
           {word.transliteration}
         </Transliteration>
-        <WordMeaning word={word} />
-        <Label tone="brand" className="pb-3 text-center italic">
+        <WordMeaning word={word} align="center" />
+        <Label tone="brand" align="center" isItalic style={{ paddingBottom: 12 }}>
           {menus.word.pos[word.pos]}
         </Label>
         <ListenButtons audioFile={word.audioFile} />

@@ -9,7 +9,7 @@ const MOST_CHARACTERS = 13;
 
 export function WordHero({ arabic, isSmaller }: { arabic: string; isSmaller?: boolean }): ReactElement {
   return (
-    <ArabicText size={isSmaller || arabic.length > MOST_CHARACTERS ? 'phrase' : 'hero'} isCentered>
+    <ArabicText size={isSmaller || arabic.length > MOST_CHARACTERS ? 'phrase' : 'hero'} align="center">
       {arabic}
     </ArabicText>
   );

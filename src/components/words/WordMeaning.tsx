@@ -7,15 +7,15 @@ import type { Word } from '@/models/content';
 import { localize } from '@/models/language';
 
 import { Translated } from '../Translated';
-import { Label, type Tone } from '../ui/Label';
 import { useFittedText, type Fitting } from './use-fitted-text';
+import { Label } from '../ui/Label';
 
-type WordMeaningProps = Fitting & { word: Word; tone?: Tone };
+type WordMeaningProps = Fitting & { word: Word };
 
 export function WordMeaning({ word, size = 'heading', besidePx, ...label }: WordMeaningProps): ReactElement {
   const fitted = useFittedText(localize(word.translations, useLang()).text, size, besidePx);
   return (
-    <Label {...fitted.label} className="text-center" {...label}>
+    <Label {...fitted.label} {...label}>
       <Translated texts={word.translations} render={() => fitted.text} />
     </Label>
   );

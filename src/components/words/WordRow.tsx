@@ -1,7 +1,6 @@
 // A word in a list, with its star, flag, other form and speaker.
 
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { useLang, useMenus, useTextScale } from '@/context/presentation-context';
 import { useLessonName } from '@/hooks/use-lesson-name';
@@ -11,16 +10,17 @@ import { longestWordPx } from '@/styles/fit-text';
 import { CONTROL_PX } from '@/styles/spacing';
 
 import { ArabicText } from '../ArabicText';
-import { useIsRecited } from '../player/recital-context';
-import { TappableCard } from '../ui/Card';
-import { Label } from '../ui/Label';
-import { Tappable } from '../ui/Tappable';
 import { OtherFormChip } from './FormChip';
 import { SpeakerButton } from './SpeakerButton';
 import { TagToggle } from './TagToggle';
 import { Transliteration } from './Transliteration';
 import { WordMeaning } from './WordMeaning';
 import { STANDING_PX, WordStanding } from './WordStanding';
+import { useIsRecited } from '../player/recital-context';
+import { TappableCard } from '../ui/Card';
+import { Label } from '../ui/Label';
+import { View } from '../ui/styled';
+import { Tappable } from '../ui/Tappable';
 
 export type WordRowProps = {
   word: Word;
@@ -32,6 +32,8 @@ export type WordRowProps = {
 };
 
 const LEAST_MEANING_PX = 110;
+// On a phone, a tap on a disabled control would otherwise go to the card.
+const KEEPS_TAPS = { onStartShouldSetResponder: (): boolean => true };
 
 export const WordRow = memo(function WordRow(props: WordRowProps): ReactElement {
   const { word, onPress, isConcealed, showsLesson, showsRun, extraControl } = props;
@@ -60,16 +62,9 @@ export const WordRow = memo(function WordRow(props: WordRowProps): ReactElement 
           <Tappable aria-current={isRecited || undefined} className="justify-center pl-2.5 pt-1" {...press}>
             <View className="flex-row items-center gap-1.5">
               {isConcealed ? (
-                <Label tone="brand" className="shrink">
-                  {list.tapToReveal}
-                </Label>
+                <Label tone="brand">{list.tapToReveal}</Label>
               ) : (
-                <WordMeaning
-                  word={word}
-                  size="title"
-                  besidePx={CONTROL_PX + STANDING_PX}
-                  className="shrink"
-                />
+                <WordMeaning word={word} size="title" besidePx={CONTROL_PX + STANDING_PX} />
               )}
               <WordStanding wordId={word.id} showsRun={showsRun} />
             </View>
@@ -79,22 +74,22 @@ export const WordRow = memo(function WordRow(props: WordRowProps): ReactElement 
               </Label>
             ) : null}
           </Tappable>
-          <View className="flex-row flex-wrap items-center">
+          <View className="flex-row flex-wrap items-center self-start" {...KEEPS_TAPS}>
             <TagToggle tag="favorite" wordId={word.id} subject={word.transliteration} />
             <TagToggle tag="marked" wordId={word.id} subject={word.transliteration} />
             {isConcealed ? null : <OtherFormChip word={word} />}
           </View>
         </View>
         <View className="max-w-full grow pb-1.5">
-          <ArabicText size="row" className="-mb-1.5">
+          <ArabicText size="row" style={{ marginBottom: -6 }}>
             {word.arabic}
           </ArabicText>
-          <Transliteration besidePx={CONTROL_PX} className="px-1 text-right">
+          <Transliteration besidePx={CONTROL_PX} align="right" style={{ paddingHorizontal: 4 }}>
             {word.transliteration}
           </Transliteration>
         </View>
       </View>
-      <View>
+      <View {...KEEPS_TAPS}>
         <SpeakerButton audioFile={word.audioFile} subject={word.transliteration} />
         {extraControl}
       </View>

@@ -2,13 +2,13 @@
 
 import times from 'lodash/times';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { useMenus } from '@/context/presentation-context';
 import { useRecords } from '@/hooks/use-records';
 import { FULL_RUN } from '@/models/word-state';
 
 import { Icon } from '../ui/Icon';
+import { View } from '../ui/styled';
 
 /** The most width that it takes, with its gap. */
 export const STANDING_PX = 30;

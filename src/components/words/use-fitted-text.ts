@@ -1,15 +1,17 @@
 // Fits a text to the width of a card.
 
-import { useWindowDimensions, type TextProps } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { useTextScale } from '@/context/presentation-context';
 import { fitText, type FittedSize } from '@/styles/fit-text';
 import { CARD_INSET_PX } from '@/styles/spacing';
 
-/** `besidePx` is what other things take of the same line. */
-export type Fitting = { size?: FittedSize; besidePx?: number; className?: string };
+import type { LabelProps } from '../ui/Label';
 
-type Fitted = { text: string; label: { size: FittedSize } & Pick<TextProps, 'android_hyphenationFrequency'> };
+/** `besidePx` is what other things take of the same line. */
+export type Fitting = LabelProps & { size?: FittedSize; besidePx?: number };
+
+type Fitted = { text: string; label: LabelProps };
 
 export function useFittedText(whole: string, largest: FittedSize, besidePx = 0): Fitted {
   const linePx = useWindowDimensions().width - 2 * CARD_INSET_PX - besidePx;

@@ -1,0 +1,21 @@
+// The components that take `className`. Resolving classes is the largest cost of drawing on a phone, so
+// libraries and text get React Native's own.
+
+import { styled } from 'nativewind';
+import type { ComponentType } from 'react';
+import {
+  Pressable as PlainPressable,
+  ScrollView as PlainScrollView,
+  TextInput as PlainTextInput,
+  View as PlainView,
+} from 'react-native';
+
+/** Keeps the component's own type, as the library's mapped one is too large for TypeScript. */
+function withClasses<Component>(component: Component): Component {
+  return styled(component as ComponentType<{ style: unknown }>) as Component;
+}
+
+export const Pressable = withClasses(PlainPressable);
+export const ScrollView = withClasses(PlainScrollView);
+export const TextInput = withClasses(PlainTextInput);
+export const View = withClasses(PlainView);
