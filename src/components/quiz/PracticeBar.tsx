@@ -3,15 +3,16 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { useMenus } from '@/context/presentation-context';
+import { useMenus, useTextScale } from '@/context/presentation-context';
 import { useIsCramped } from '@/hooks/use-is-cramped';
 import { useSettings } from '@/hooks/use-records';
 import { canQuiz, questionCount } from '@/models/quiz';
 import { useStack } from '@/navigation/routes';
 
 import { QuizOptions } from './QuizOptions';
-import { Button } from '../ui/Button';
+import { Button, BUTTON_LOOKS } from '../ui/Button';
 import { Footer } from '../ui/Footer';
+import { IconButton } from '../ui/IconButton';
 import { SplitButton } from '../ui/SplitButton';
 import { ScrollView, View } from '../ui/styled';
 
@@ -24,10 +25,28 @@ type PracticeBarProps = {
 };
 
 const OPTIONS_SHARE_OF_SCREEN = 0.42;
+const NARROWEST_FOR_TWO_LABELS = 350;
+
+function FlashcardsButton({ onPress }: { onPress: () => void }): ReactElement {
+  const { title } = useMenus().cards;
+  const isNarrow = useWindowDimensions().width / useTextScale() < NARROWEST_FOR_TWO_LABELS;
+  return isNarrow ? (
+    <IconButton
+      icon="cards"
+      color="brand"
+      label={title}
+      className={BUTTON_LOOKS.outlined.box}
+      onPress={onPress}
+    />
+  ) : (
+    <Button className="grow-0" label={title} onPress={onPress} />
+  );
+}
 
 export function PracticeBar(props: PracticeBarProps): ReactElement {
   const { cardCount, sourceSize, quizLabel, onFlashcards, onQuiz } = props;
-  const { cards, quiz, directions } = useMenus();
+  const { quiz, directions } = useMenus();
+  const stack = useStack();
   const [{ quizDirection, quizCount }] = useSettings();
   const isCramped = useIsCramped();
   const maxHeight = useWindowDimensions().height * OPTIONS_SHARE_OF_SCREEN;
@@ -35,7 +54,6 @@ export function PracticeBar(props: PracticeBarProps): ReactElement {
   const canStart = canQuiz(sourceSize);
   const options = `${directions[quizDirection]} · ${questionCount(quizCount, sourceSize)}`;
 
-  const stack = useStack();
   useEffect(() => stack.addListener('blur', () => setIsOpen(false)), [stack]);
 
   return (
@@ -45,8 +63,8 @@ export function PracticeBar(props: PracticeBarProps): ReactElement {
           <QuizOptions sourceSize={sourceSize} />
         </ScrollView>
       ) : null}
-      <View className={isCramped ? 'gap-2' : 'flex-row gap-2'}>
-        {cardCount > 0 ? <Button className="" label={cards.title} onPress={onFlashcards} /> : null}
+      <View className="flex-row gap-2">
+        {cardCount > 0 ? <FlashcardsButton onPress={onFlashcards} /> : null}
         <SplitButton
           label={quizLabel}
           // With large text the line would take the list's room, so there the options show when opened.

@@ -34,6 +34,7 @@ export const ICONS = {
   tick: ['checkmark.circle.fill', 'check-circle'],
   cross: ['xmark.circle.fill', 'cancel'],
   again: ['arrow.counterclockwise', 'replay'],
+  cards: ['rectangle.stack.fill', 'style'],
   flip: ['arrow.left.arrow.right', 'flip'],
   quiz: ['questionmark.square.fill', 'quiz'],
   table: ['tablecells.fill', 'table-rows'],
