@@ -6,7 +6,7 @@ import { version } from './package.json';
 import palette from './src/styles/palette.json';
 
 // The stores want a higher one for every upload.
-const BUILD_NUMBER = 1;
+const BUILD_NUMBER = 2;
 
 const isDevelopment = process.env.APP_VARIANT === 'development';
 const appId = isDevelopment ? 'app.arabicvocabulary.trainer.dev' : 'app.arabicvocabulary.trainer';
