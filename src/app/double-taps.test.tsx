@@ -45,6 +45,17 @@ test("a double tap on Difficult's remove button spares the row that moves up", a
   expect([...saved().wordStates.keys()]).toEqual(idsOf(WORDS.slice(1)));
 });
 
+test('a double tap on a flag spares the row that moves up as the offer to unmark shrinks', async () => {
+  const wordStates = sameStates(['w0', 'w1'], { marked: true, markedAt: MONDAY, known: true, run: 2 });
+  const { saved } = await renderApp({ progress: { wordStates } });
+  await press(en.sources.marked);
+  await touch(screen.getAllByTestId('word-mark')[0]);
+  await wait(150);
+  await touch(screen.getAllByTestId('word-mark')[1]);
+  await settle();
+  expect([...saved().wordStates.values()]).toMatchObject([{ marked: false }, { marked: true }]);
+});
+
 test('both halves of a double tap land on a control that has not changed', async () => {
   const { player } = await renderApp();
   await openLesson();

@@ -146,8 +146,11 @@ describe("the phone's own way back", () => {
     expect(shownWord()).toBe(word);
   });
 
-  test('asks in a dialog of the system when motion is reduced', async () => {
-    AccessibilityInfo.isReduceMotionEnabled.mockResolvedValueOnce(true);
+  test.each([
+    ['motion is reduced', 'isReduceMotionEnabled'],
+    ['a screen reader is on', 'isScreenReaderEnabled'],
+  ])('asks in a dialog of the system when %s', async (_, setting) => {
+    AccessibilityInfo[setting].mockResolvedValueOnce(true);
     const alert = jest.spyOn(Alert, 'alert');
     await startQuiz();
     await goBack();

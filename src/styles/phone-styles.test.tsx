@@ -7,6 +7,7 @@ import ts from 'typescript';
 
 import { ArabicText } from '@/components/ArabicText';
 import { View } from '@/components/ui/styled';
+import { Section } from '@/components/ui/Section';
 import { Tappable } from '@/components/ui/Tappable';
 import { en } from '@/i18n/en';
 import { openSettings, press, renderApp } from '@/testing/render-app';
@@ -107,6 +108,13 @@ test('Arabic keeps both its classes and its style', () => {
     textAlign: 'right',
     color: PALETTES.light.ink,
   });
+});
+
+// Yoga never measures a row's only flexible child if it both grows and shrinks, so nothing would wrap for it.
+test("a section's caption does not shrink beside its actions", () => {
+  render(<Section caption="Missed" actions={<View />} />);
+  expect(screen.getByText('Missed')).toHaveStyle({ flexGrow: 1 });
+  expect(screen.getByText('Missed')).not.toHaveStyle({ flexShrink: 1 });
 });
 
 test('a control dims while pressed, and is not mounted anew when its classes change', async () => {
