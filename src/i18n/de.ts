@@ -143,7 +143,7 @@ export const de: Menus = {
     answeredRight: 'Richtig beantwortet',
     left: (count) => `Noch ${counted(count, 'Wort', 'Wörter')} zu lernen.`,
     noneLeft: 'Hier hast du alle Wörter gelernt.',
-    partKnown: 'Du kannst diesen ganzen Teil.',
+    partKnown: 'Du kannst alle Wörter dieses Teils.',
     nextRound: 'Nächste Runde',
     nextPart: 'Nächster Teil',
     nextLesson: 'Nächste Lektion',

@@ -133,7 +133,7 @@ export const fr: Menus = {
     answeredRight: 'Bonnes réponses',
     left: (count) => `Encore ${count} ${frenchForm(count, 'mot', 'mots')} à apprendre.`,
     noneLeft: 'Plus aucun mot à apprendre ici.',
-    partKnown: 'Vous connaissez toute cette partie.',
+    partKnown: 'Vous connaissez tous les mots de cette partie.',
     nextRound: 'Série suivante',
     nextPart: 'Partie suivante',
     nextLesson: 'Leçon suivante',
