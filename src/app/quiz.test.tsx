@@ -118,6 +118,11 @@ test('the builder announces each step of the count', async () => {
 describe("the phone's own way back", () => {
   const isAsking = () => screen.queryByText(en.quiz.exitTitle) !== null;
 
+  afterEach(() => {
+    AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(false);
+    AccessibilityInfo.isScreenReaderEnabled.mockResolvedValue(false);
+  });
+
   async function choose(option) {
     fireEvent.press(screen.getByText(option));
     await settle();
@@ -150,7 +155,7 @@ describe("the phone's own way back", () => {
     ['motion is reduced', 'isReduceMotionEnabled'],
     ['a screen reader is on', 'isScreenReaderEnabled'],
   ])('asks in a dialog of the system when %s', async (_, setting) => {
-    AccessibilityInfo[setting].mockResolvedValueOnce(true);
+    AccessibilityInfo[setting].mockResolvedValue(true);
     const alert = jest.spyOn(Alert, 'alert');
     await startQuiz();
     await goBack();

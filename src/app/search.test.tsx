@@ -32,7 +32,7 @@ test('the results end where the keyboard begins', async () => {
   fireEvent(frame, 'layout', { persist: () => {}, nativeEvent: { layout: SCREEN } });
   await showKeyboard();
   expect(frame).toContainElement(screen.getByTestId('word-row'));
-  expect(frame).toHaveStyle({ flexGrow: 1, paddingBottom: KEYBOARD.height });
+  expect(frame).toHaveStyle({ flex: 1, paddingBottom: KEYBOARD.height });
 });
 
 test('the list does not spend a tap on closing the keyboard, and a flag leaves the keyboard up', async () => {

@@ -6,7 +6,12 @@ import { GestureDetector, State } from 'react-native-gesture-handler';
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 import type { ReactTestInstance } from 'react-test-renderer';
 
+import { tapGate } from '@/context/tap-gate';
+
 import { settle, wait } from './render-app';
+
+// The gate outlives a test, while the clock starts anew. A tap off the screen makes it forget the last one.
+beforeEach(() => void tapGate.admit({ x: -100, y: -100, time: 0 }));
 
 export function reportAppState(state: AppStateStatus): void {
   jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener(state));

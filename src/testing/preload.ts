@@ -8,8 +8,13 @@ import '@/components/ui/SwipeGesture';
 
 // Each export of React Native is a getter that loads its module.
 pick(jest.requireActual('react-native'), [
+  'AccessibilityInfo',
+  'ActivityIndicator',
   'Alert',
+  'Animated',
   'AppState',
+  'Keyboard',
+  'KeyboardAvoidingView',
   'Modal',
   'StatusBar',
   'useAnimatedValue',
