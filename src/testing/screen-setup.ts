@@ -47,7 +47,8 @@ const CONSOLE_METHODS = ['log', 'warn', 'error'] as const;
 
 beforeEach(() => {
   jest.clearAllMocks();
-  jest.useFakeTimers();
+  // Animated lets go of a view in a microtask. Held back, that would stop the next animation.
+  jest.useFakeTimers({ doNotFake: ['queueMicrotask'] });
   CONSOLE_METHODS.forEach((method) => jest.spyOn(console, method).mockImplementation(() => {}));
 });
 
