@@ -76,7 +76,8 @@ function findLayoutFaults(): string[] {
     // A soft hyphen is no letter, so a word may break there.
     for (const { 0: word, index } of (node.textContent ?? '').matchAll(/[\p{L}\p{M}\p{N}%]+/gu)) {
       const range = new Range();
-      range.setStart(node, index);
+      // The browser counts a drawn hyphen as part of the letter after it.
+      range.setStart(node, node.textContent?.[index - 1] === '\u00ad' ? index + 1 : index);
       range.setEnd(node, index + word.length);
       const parts = [...range.getClientRects()].filter((part) => part.width > 0);
       const isBroken = new Set(parts.map((part) => Math.round(part.top))).size > 1;

@@ -28,7 +28,7 @@ export function longWords(lang: Lang): Word[] {
   return words.filter((word) => longest.includes(word));
 }
 
-/** Opens the app with every list filled, a review due and a word to unmark. Each run draws the same questions. */
+/** Opens the app with every list filled, a review due and two words to unmark. Each run draws the same questions. */
 export async function launchWithLongWords(
   page: Page,
   settings: Partial<Settings> & { lang: Lang },
@@ -37,6 +37,6 @@ export async function launchWithLongWords(
   const listed = statesOf(longWords(settings.lang), { favorite: true, marked: true, difficulty: 2 });
   const others = difference(wordsOf(firstLesson), longWords(settings.lang));
   const due = statesOf(others.slice(0, 4), { known: true, lastSeenAt: '2020-01-01T00:00:00.000Z' });
-  const readyToUnmark = statesOf(others.slice(4, 5), { known: true, marked: true, run: 2 });
+  const readyToUnmark = statesOf(others.slice(4, 6), { known: true, marked: true, run: 2 });
   await launch(page, { settings, wordStates: [...listed, ...due, ...readyToUnmark] });
 }
