@@ -15,6 +15,7 @@ import {
   expect,
   expectRows,
   expectScore,
+  flagOf,
   heading,
   HEADWORD,
   hurriedFinger,
@@ -147,6 +148,31 @@ for (const viewport of PHONES) {
       await expectOneAction(button(page, en.unmarking.unmark(4)), keepsFlags(0));
       await expectOneAction(button(page, en.undo), keepsFlags(4));
       await expectOneAction(button(page, en.done), showsScreen(page, en.sources.marked));
+    });
+
+    test('a flag that takes its word off the offer to unmark, above the rows', async ({ page }) => {
+      await launch(page, {
+        wordStates: [
+          ...statesOf([first], { marked: true, known: true, run: 2 }),
+          ...statesOf(others, { marked: true }),
+        ],
+      });
+      await openList(page, 'marked');
+      for (const marked of [others, fourWords]) {
+        await expectOneAction(flagOf(page, first), async () => {
+          expect(await savedIds(page, 'marked')).toEqual(idsOf(marked));
+          await expect(heading(page, en.sources.marked)).toBeVisible();
+        });
+      }
+    });
+
+    test('a source that takes the lesson tree off a scrolled builder', async ({ page }) => {
+      const source = page.getByRole('radio', { name: en.sources.difficult });
+      await launch(page);
+      await button(page, en.builder.title).click();
+      await page.getByRole('button', { expanded: false }).first().click();
+      await page.getByRole('radio', { name: en.sources.marked }).evaluate((row) => row.scrollIntoView());
+      await expectOneAction(source, () => expect(source).toBeChecked());
     });
 
     test('"Again" and "I knew it", on the last card too', async ({ page }) => {

@@ -27,6 +27,8 @@ export function SourcePicker({ value, sizes, onChange }: SourcePickerProps): Rea
             source === 'lessons' && sizes.lessons === 0 ? menus.builder.choose : menus.words(sizes[source])
           }
           checked={source === value}
+          // The lesson tree comes and goes with the source, which moves the rows of a scrolled page.
+          meaning={value}
           onPress={() => onChange(source)}
         />
       ))}
