@@ -46,7 +46,6 @@ import {
   tickOf,
   tile,
   verbs,
-  words,
   wordsOf,
   wordsOfBook,
 } from './support';

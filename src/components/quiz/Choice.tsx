@@ -2,11 +2,14 @@
 
 import type { ReactElement } from 'react';
 
-import { useMenus } from '@/context/presentation-context';
-import { useIsShort } from '@/hooks/use-is-cramped';
+import { useLang, useMenus } from '@/context/presentation-context';
 import type { Word } from '@/models/content';
+import { localize } from '@/models/language';
 import type { Verdict } from '@/models/quiz-session';
+import type { ArabicSize } from '@/styles/typography';
 
+import { arabicWidthPx, fitArabic, textWidthPx } from './question-fit';
+import { useQuestionRoom, type QuestionRoom } from './use-question-room';
 import { ArabicText } from '../ArabicText';
 import { TappableCard } from '../ui/Card';
 import { Icon } from '../ui/Icon';
@@ -17,10 +20,47 @@ import { WordMeaning } from '../words/WordMeaning';
 
 type Face = { word: Word; isArabic: boolean };
 
-/** A wrong pick also teaches what it really is. */
-function VerdictNote({ word, isArabic, isRight }: Face & { isRight: boolean }): ReactElement {
+const GAP_PX = 8;
+const ICON_WITH_GAPS_PX = 26;
+
+function sizesOf(word: Word, room: QuestionRoom): { arabic: ArabicSize; meaning: 'body' | 'title' } {
+  return room.isShort
+    ? { arabic: fitArabic(word.arabic, ['line', 'inline'], room), meaning: 'body' }
+    : { arabic: fitArabic(word.arabic, ['choice', 'line'], room), meaning: 'title' };
+}
+
+/** Whether the verdict's words fit on the line of the choice, with a wrong pick's other side. */
+function useFitsBeside({ word, isArabic }: Face, label: string, isRight: boolean): boolean {
+  const room = useQuestionRoom();
+  const sizes = sizesOf(word, room);
+  const meaning = localize(word.translations, useLang()).text;
+  const arabicPx = arabicWidthPx(word.arabic, isArabic ? sizes.arabic : 'inline', room.scale);
+  const meaningPx = textWidthPx(meaning, isArabic ? 'caption' : sizes.meaning, room.scale);
+  const takenPx = isArabic ? arabicPx : meaningPx + (isRight ? 0 : arabicPx);
+  return takenPx + GAP_PX + ICON_WITH_GAPS_PX + textWidthPx(label, 'caption', room.scale) <= room.linePx;
+}
+
+/** Where it has no room beside the choice it sits on the card's edge, so that the card keeps its height. */
+function VerdictNote({ isRight, ...face }: Face & { isRight: boolean }): ReactElement {
+  const { word, isArabic } = face;
   const { quiz } = useMenus();
-  const tone = isRight ? 'good' : 'bad';
+  const { holdsAll } = useQuestionRoom();
+  const label = isRight ? quiz.correctAnswer : quiz.wrong;
+  const isOnEdge = !useFitsBeside(face, label, isRight) && holdsAll;
+  const color = isRight ? 'good' : 'bad';
+  const tone = isOnEdge ? 'page' : color;
+  // On the left, clear of the Arabic's vowel marks.
+  const onEdge = `absolute -top-3.5 left-3 rounded-chip pl-0.5 pr-2 ${isRight ? 'bg-good' : 'bg-bad'}`;
+
+  const verdict = (
+    <View className={`flex-row items-center gap-1 ${isOnEdge ? onEdge : 'shrink'}`}>
+      <Icon name={isRight ? 'tick' : 'cross'} color={tone} size={18} />
+      <Label size="caption" tone={tone} weight="semibold">
+        {label}
+      </Label>
+    </View>
+  );
+  // A wrong pick also teaches what it really is.
   const truth = isArabic ? (
     <WordMeaning word={word} size="caption" />
   ) : (
@@ -28,15 +68,18 @@ function VerdictNote({ word, isArabic, isRight }: Face & { isRight: boolean }): 
       {word.arabic}
     </ArabicText>
   );
+  const note = (
+    <>
+      {verdict}
+      {isRight ? null : truth}
+    </>
+  );
+  if (isOnEdge) {
+    return note;
+  }
   return (
     <View className={isArabic ? 'shrink py-0.5' : 'shrink flex-row-reverse flex-wrap items-center gap-x-1'}>
-      <View className="shrink flex-row items-center gap-1">
-        <Icon name={isRight ? 'tick' : 'cross'} color={tone} size={18} />
-        <Label size="caption" tone={tone} weight="semibold">
-          {isRight ? quiz.correctAnswer : quiz.wrong}
-        </Label>
-      </View>
-      {isRight ? null : truth}
+      {note}
     </View>
   );
 }
@@ -47,7 +90,8 @@ export function Choice({
   verdict,
   ...tappable
 }: TappableProps & Face & { verdict: Verdict }): ReactElement {
-  const isShort = useIsShort();
+  const room = useQuestionRoom();
+  const sizes = sizesOf(word, room);
   const isJudged = verdict === 'right' || verdict === 'wrong';
   const row = isArabic ? 'flex-row-reverse' : 'flex-row';
   return (
@@ -56,20 +100,15 @@ export function Choice({
       look={isJudged ? verdict : 'plain'}
       disabled={verdict !== 'open'}
       {...tappable}
-      // The verdict goes under a choice that leaves it no room, so that it never squeezes a word.
-      className={`${isShort ? 'min-h-12' : 'min-h-17'} flex-wrap content-center items-center justify-end gap-x-2 px-3.5 ${row}`}
+      // What finds no room beside a choice goes under it, so that it never squeezes a word.
+      className={`${room.isShort ? 'min-h-12' : 'min-h-17'} flex-wrap content-center items-center justify-end gap-x-2 px-3.5 ${row}`}
     >
       {isArabic ? (
-        <ArabicText size={isShort ? 'line' : 'choice'} width="grow">
+        <ArabicText size={sizes.arabic} width="grow" style={{ marginVertical: -4 }}>
           {word.arabic}
         </ArabicText>
       ) : (
-        <WordMeaning
-          word={word}
-          size={isShort ? 'body' : 'title'}
-          width="grow"
-          style={{ paddingVertical: 4 }}
-        />
+        <WordMeaning word={word} size={sizes.meaning} width="grow" style={{ paddingVertical: 4 }} />
       )}
       {isJudged ? <VerdictNote word={word} isArabic={isArabic} isRight={verdict === 'right'} /> : null}
     </TappableCard>

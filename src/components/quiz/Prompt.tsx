@@ -3,35 +3,45 @@
 import type { ReactElement } from 'react';
 
 import { useMenus, useTypography } from '@/context/presentation-context';
-import { useIsShort } from '@/hooks/use-is-cramped';
 import { useClip } from '@/hooks/use-speaker';
 import type { DirectionRules } from '@/models/directions';
 import type { Question } from '@/models/quiz';
 
+import { fitArabic } from './question-fit';
+import { useQuestionRoom } from './use-question-room';
+import { ArabicText } from '../ArabicText';
 import { Card } from '../ui/Card';
 import { Hint } from '../ui/Hint';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
-import { View } from '../ui/styled';
+import { ScrollView, View } from '../ui/styled';
 import { FormChip, OtherFormChip } from '../words/FormChip';
 import { SpeakerButton } from '../words/SpeakerButton';
 import { TagToggle } from '../words/TagToggle';
 import { Transliteration } from '../words/Transliteration';
-import { WordHero } from '../words/WordHero';
 import { WordMeaning } from '../words/WordMeaning';
 
 type PromptProps = { question: Question; rules: DirectionRules; isAnswered: boolean };
 
+// From this height the card grows into what the choices leave, so nothing in it can push them away.
+const LEAST_CARD = { height: 110 };
+const NO_HIGHER_THAN_ITS_TEXT = { flexGrow: 0 };
+
 function Cue({ question: { word, form }, rules, isAnswered }: PromptProps): ReactElement {
   const { arabic, audioFile } = form ?? word;
-  const isShort = useIsShort();
+  const room = useQuestionRoom();
   const { hasFailed } = useClip(audioFile);
-  const { lineHeight } = useTypography().arabic[isShort ? 'phrase' : 'hero'];
+  const size = fitArabic(
+    arabic,
+    room.isShort ? ['phrase', 'row', 'choice', 'line'] : ['hero', 'phrase', 'row'],
+    room,
+  );
+  const { lineHeight } = useTypography().arabic[size];
   if (rules.prompt === 'meaning') {
     return (
       <WordMeaning
         word={word}
-        size={isShort ? 'title' : 'heading'}
+        size={room.isShort ? 'title' : 'heading'}
         align="center"
         weight="semibold"
         style={{ paddingTop: 8 }}
@@ -41,11 +51,15 @@ function Cue({ question: { word, form }, rules, isAnswered }: PromptProps): Reac
   if (rules.prompt === 'sound' && !isAnswered && !hasFailed) {
     return (
       <View className="items-center justify-center" style={{ height: lineHeight }}>
-        <Icon name="listening" color="brand" size={64} />
+        <Icon name="listening" color="brand" size={Math.min(64, Number(lineHeight))} />
       </View>
     );
   }
-  return <WordHero arabic={arabic} isSmaller={isShort} />;
+  return (
+    <ArabicText size={size} align="center">
+      {arabic}
+    </ArabicText>
+  );
 }
 
 /** How the asked form sounds, beside the word's other one. */
@@ -68,19 +82,27 @@ export function Prompt(props: PromptProps): ReactElement {
   const { formNames, slowly } = useMenus().word;
   const { hasFailed, playSlowly } = useClip(audioFile);
   const minHeight = useTypography().arabic.inline.lineHeight;
+  const { holdsAll } = useQuestionRoom();
   return (
-    <Card className="grow justify-center px-3.5">
-      {form ? <Hint>{formNames[form.kind]}</Hint> : null}
-      <View testID="quiz-prompt">
-        <Cue {...props} />
-      </View>
-      {/* Both rows keep their height while they are empty, so that nothing moves with the answer. */}
-      <View
-        className="flex-row flex-wrap content-center items-center justify-center gap-x-3"
-        style={{ minHeight }}
+    <Card className="grow justify-center px-3.5" style={holdsAll ? LEAST_CARD : undefined}>
+      <ScrollView
+        nestedScrollEnabled
+        tabIndex={0}
+        alwaysBounceVertical={false}
+        style={NO_HIGHER_THAN_ITS_TEXT}
       >
-        {isAnswered ? <Forms {...question} /> : null}
-      </View>
+        {form ? <Hint>{formNames[form.kind]}</Hint> : null}
+        <View testID="quiz-prompt">
+          <Cue {...props} />
+        </View>
+        {/* Both rows keep their height while they are empty, so that nothing moves with the answer. */}
+        <View
+          className="flex-row flex-wrap content-center items-center justify-center gap-x-3"
+          style={{ minHeight }}
+        >
+          {isAnswered ? <Forms {...question} /> : null}
+        </View>
+      </ScrollView>
       <View className="h-11 flex-row justify-center">
         {isAnswered ? <TagToggle tag="favorite" wordId={word.id} /> : null}
         {isAnswered || rules.sound !== 'never' ? <SpeakerButton audioFile={audioFile} /> : null}
