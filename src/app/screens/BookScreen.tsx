@@ -1,6 +1,6 @@
 // A book's lessons, opened at the one that the learner has reached.
 
-import { startTransition, useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { LessonTitle } from '@/components/LessonTitle';
 import { ProgressSummary } from '@/components/ProgressSummary';
@@ -8,7 +8,6 @@ import { Screen } from '@/components/Screen';
 import { Translated } from '@/components/Translated';
 import { TappableCard } from '@/components/ui/Card';
 import { ListPage } from '@/components/ui/ListPage';
-import { afterDrawing } from '@/context/deferred';
 import { useTextScale } from '@/context/presentation-context';
 import { useServices } from '@/context/services-context';
 import { useStudyPlace } from '@/hooks/use-study-place';
@@ -24,8 +23,6 @@ export function BookScreen({ route, navigation }: ScreenProps<'Book'>): ReactEle
   // The lesson before it stays in view, which shows that the list goes on above.
   const firstInView = lessons.findIndex((lesson) => lesson.id === currentId) - 1;
   const rowPx = USUAL_ROW_PX * useTextScale();
-  const [isUp, setIsUp] = useState(false);
-  useEffect(() => afterDrawing(() => startTransition(() => setIsUp(true))), []);
 
   return (
     <Screen title={<Translated texts={catalog.book(bookId).titles} />}>
@@ -35,7 +32,7 @@ export function BookScreen({ route, navigation }: ScreenProps<'Book'>): ReactEle
         keyExtractor={(lesson) => String(lesson.id)}
         estimatedItemSize={rowPx}
         // A book is short, so once the screen is up all of it is drawn, and scrolling costs nothing.
-        drawDistance={isUp ? 4 * lessons.length * rowPx : 0}
+        drawDistance={4 * lessons.length * rowPx}
         initialScrollIndex={firstInView > 0 ? firstInView : undefined}
         renderItem={({ item: lesson }) => (
           <TappableCard
