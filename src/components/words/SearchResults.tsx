@@ -1,7 +1,8 @@
 // The words that match a typed text.
 
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 
+import { afterDrawing } from '@/context/deferred';
 import { useLang, useMenus } from '@/context/presentation-context';
 import { useLexicon } from '@/hooks/use-lexicon';
 
@@ -13,6 +14,8 @@ import { Page } from '../ui/Page';
 export function SearchResults({ query }: { query: string }): ReactElement {
   const { search, words } = useMenus();
   const find = useLexicon().searchIn(useLang());
+  // A script's first search indexes the course, so that is done while the keyboard rises.
+  useEffect(() => afterDrawing(() => ['a', 'ا'].forEach((letter) => find(letter))), [find]);
   const wordIds = query ? find(query) : [];
   return (
     <>
