@@ -36,8 +36,9 @@ function useFitsBeside({ word, isArabic }: Face, label: string, isRight: boolean
   const meaning = localize(word.translations, useLang()).text;
   const arabicPx = arabicWidthPx(word.arabic, isArabic ? sizes.arabic : 'inline', room.scale);
   const meaningPx = textWidthPx(meaning, isArabic ? 'caption' : sizes.meaning, room.scale);
-  const takenPx = isArabic ? arabicPx : meaningPx + (isRight ? 0 : arabicPx);
-  return takenPx + GAP_PX + ICON_WITH_GAPS_PX + textWidthPx(label, 'caption', room.scale) <= room.linePx;
+  const labelPx = ICON_WITH_GAPS_PX + textWidthPx(label, 'caption', room.scale);
+  const withTruthPx = isArabic ? Math.max(labelPx, meaningPx) : labelPx + arabicPx;
+  return (isArabic ? arabicPx : meaningPx) + GAP_PX + (isRight ? labelPx : withTruthPx) <= room.linePx;
 }
 
 /** Where it has no room beside the choice it sits on the card's edge, so that the card keeps its height. */
