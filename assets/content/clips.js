@@ -2544,7 +2544,6 @@ export const clips = {
   "w1728.mp3": () => require("../audio/w17/w1728.mp3"),
   "w1728_pr.mp3": () => require("../audio/w17/w1728_pr.mp3"),
   "w4649.mp3": () => require("../audio/w46/w4649.mp3"),
-  "w4649_pl.mp3": () => require("../audio/w46/w4649_pl.mp3"),
   "w4650.mp3": () => require("../audio/w46/w4650.mp3"),
   "w4651.mp3": () => require("../audio/w46/w4651.mp3"),
   "w4651_pl.mp3": () => require("../audio/w46/w4651_pl.mp3"),
