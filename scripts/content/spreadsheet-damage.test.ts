@@ -15,7 +15,14 @@ describe.each([
   });
 });
 
-test.each(['doğru', 'true, right', '1. Kitap', '3 to 10', 'May', 'mars', 'Äpfel', 'Âdem'])(
+test.each(['-de, içinde', '=ev', '+ler', '@ev', "'-de"])(
+  'refuses "%s", which starts like a formula',
+  (cell) => {
+    expect(faultsOfCell(cell)).toEqual([expect.stringContaining(`tr "${cell}" starts like a formula`)]);
+  },
+);
+
+test.each(['içinde, -de', 'doğru', 'true, right', '1. Kitap', '3 to 10', 'May', 'mars', 'Äpfel', 'Âdem'])(
   'accepts "%s"',
   (cell) => {
     expect(faultsOfCell(cell)).toEqual([]);

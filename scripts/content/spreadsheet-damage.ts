@@ -2,6 +2,8 @@
 
 import { LANGS } from '@/models/language';
 
+// The apostrophe that keeps such a cell text is either lost on saving or shown to the learner.
+const FORMULA_START = /^'?[-=+@]/;
 // Every language starts its error values with #, but for LibreOffice's numbered ones, such as Fehler:509.
 const ERROR_VALUE = /^#|^\p{L}+ ?: ?\d{3}$/u;
 // In capitals only: in lower case they are ordinary translations.
@@ -18,6 +20,9 @@ const MONTH = new RegExp(`(?<!\\p{L})(${[...MONTHS, 'Mrz'].join('|')})(?!\\p{L})
 const GARBLED_LETTER = /[ÂÃÄÅ][¡-¿„“–‡‰œžŸ]|Ã(?!\p{L})|â€/u;
 
 export function findDamage(text: string): string | false {
+  if (FORMULA_START.test(text)) {
+    return 'starts like a formula, which a spreadsheet would compute; begin with a word';
+  }
   if (ERROR_VALUE.test(text)) {
     return "is a spreadsheet's error value; type the text again";
   }
