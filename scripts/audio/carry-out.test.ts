@@ -47,7 +47,9 @@ async function build({ confirm, failOn, onProgress = () => {} } = {}) {
       throw new Error('the engine broke');
     }
     made.push(arabic);
-    return recording ? readFileSync(recording) : Buffer.from(arabic);
+    return recording
+      ? { data: readFileSync(recording), phoneMs: [] }
+      : { data: Buffer.from(arabic), phoneMs: [60, 90] };
   };
   const inventory = takeInventory(places);
   const plan = planClips(inventory, confirm);
@@ -85,6 +87,12 @@ describe('synthetic clips', () => {
       expect.stringMatching(/w002.* missing/),
     ]);
     expect((await build()).made).toEqual([HOUSES, DOOR]);
+  });
+
+  test('leave the lengths of their phones in the manifest', async () => {
+    setCourse([spoken('w001', HOUSE)]);
+    await build();
+    expect(takeInventory(places).manifest.get('w001.mp3').phone_ms).toBe('60 90');
   });
 
   test('are stale when they were made by another method', async () => {

@@ -11,7 +11,7 @@ import type { Inventory, Places } from './inventory';
 import { appendToManifest, readManifest, writeManifest } from './manifest';
 import { mapInParallel, type OnProgress } from './parallel';
 import type { Clip, Plan } from './plan';
-import type { MakeClip } from './studio';
+import type { MadeClip, MakeClip } from './studio';
 
 export type Job = { places: Places; inventory: Inventory; plan: Plan; makeClip: MakeClip };
 
@@ -33,11 +33,11 @@ export async function carryOut(
   const groups = Object.values(groupBy(plan.make, ({ row }) => row.fingerprint));
   const faults = await mapInParallel(groups, onProgress, async (alike) => {
     const [first] = alike as [Clip];
-    const data = await makeClip(first).catch((error: Error) => error);
-    if (data instanceof Error) {
-      return alike.map(({ recording, row }) => `${recording ?? row.file} (${row.says}): ${data.message}`);
+    const made = await makeClip(first).catch((error: Error) => error);
+    if (made instanceof Error) {
+      return alike.map(({ recording, row }) => `${recording ?? row.file} (${row.says}): ${made.message}`);
     }
-    alike.forEach((clip) => store(places, clip, data));
+    alike.forEach((clip) => store(places, clip, made));
     return [];
   });
   tidyManifest();
@@ -45,12 +45,12 @@ export async function carryOut(
 }
 
 /** In this order, every clip on disk is whole and has its row, wherever the run stops. */
-function store(places: Places, { row }: Clip, data: Buffer): void {
+function store(places: Places, { row }: Clip, { data, phoneMs }: MadeClip): void {
   const path = join(places.clips, clipPath(row.file));
   const partial = join(places.clips, '.partial');
   mkdirSync(dirname(path), { recursive: true });
   writeFileSync(partial, data);
   rmSync(path, { force: true });
-  appendToManifest(places.manifest, { ...row, hash: shortHash(data) });
+  appendToManifest(places.manifest, { ...row, hash: shortHash(data), phone_ms: phoneMs.join(' ') });
   renameSync(partial, path);
 }

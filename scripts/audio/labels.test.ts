@@ -1,8 +1,5 @@
-import { toSounds } from '../arabic/sounds';
-import { toLabels, toSyllables } from './labels';
+import { toLabels, toLabelSyllables } from './labels';
 import { toPhones } from './phones';
-
-const phonesOf = (arabic) => toPhones(toSounds(arabic));
 
 test.each([
   ['كَتَبَ', 'kat ab a'],
@@ -10,12 +7,12 @@ test.each([
   ['لَمْ', 'lam'],
   ['فِي الْبَيْتِ', 'lbay ti'],
 ])('a syllable keeps one consonant after its vowel: %s', (arabic, expected) => {
-  const syllables = toSyllables(phonesOf(arabic).at(-1));
+  const syllables = toLabelSyllables(toPhones(arabic).at(-1));
   expect(syllables.map((syllable) => syllable.map(({ name }) => name).join('')).join(' ')).toBe(expected);
 });
 
 describe('the labels of hal kataba lī', () => {
-  const labels = toLabels(phonesOf('هَلْ كَتَبَ لِي'));
+  const labels = toLabels(toPhones('هَلْ كَتَبَ لِي'));
   const fields = (label) => label.split(/\/[A-J]:/);
 
   test('are one for each phone, between two pauses', () => {
@@ -49,4 +46,14 @@ describe('the labels of hal kataba lī', () => {
     );
     expect(labels[12]).toMatch(/^l\^ii-pau\+x=x@x_x\/A:0_0_2\/.*\/D:content_1\/.*\/G:5_3\/.*\/I:0=0\//);
   });
+});
+
+test.each([
+  ['ā after ẓ is told that ṭ came before', 'ظَالَ', ['pau-Z+AA', 'T-AA+l', 'AA-l+a']],
+  ['so is ā after gh', 'غَابَ', ['pau-g+AA', 'T-AA+b', 'AA-b+a']],
+  ['but not ā after kh', 'خَافَ', ['pau-x+AA', 'x-AA+f', 'AA-f+a']],
+  ['q before i is told that a follows', 'قِفْ', ['pau-q+A', 'q-ia+f', 'ia-f+pau']],
+])('%s', (_rule, arabic, expected) => {
+  const labels = toLabels(toPhones(arabic)).slice(1, 4);
+  expect(labels.map((label) => /\^(.+?)=/.exec(label)[1])).toEqual(expected);
 });

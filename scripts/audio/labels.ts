@@ -8,7 +8,7 @@ type Word = Syllable[];
 const PAUSE = 'pau';
 
 /** As in the voice's training data: a syllable keeps one consonant after its vowel, and the last keeps all. */
-export function toSyllables(word: Phone[]): Syllable[] {
+export function toLabelSyllables(word: Phone[]): Syllable[] {
   const vowelPlaces = word.flatMap((phone, index) => (isVowel(phone) ? [index] : []));
   const starts = [0, ...vowelPlaces.slice(0, -1).map((place) => place + 2)];
   return starts.map((start, index) => word.slice(start, starts[index + 1]));
@@ -16,7 +16,7 @@ export function toSyllables(word: Phone[]): Syllable[] {
 
 /** One label for each phone, with a pause before and after. */
 export function toLabels(phones: Phone[][]): string[] {
-  const words = phones.map(toSyllables);
+  const words = phones.map(toLabelSyllables);
   const syllables = words.flat();
   const size = `${syllables.length}=${words.length}`;
   const contexts = [
@@ -24,10 +24,12 @@ export function toLabels(phones: Phone[][]): string[] {
     ...phoneContexts(words).map((context) => `${context}/G:0_0/H:${size}@1=1|NONE/I:0=0`),
     `${pauseContext(words, syllables.length, words.length)}/G:${syllables.length}_${words.length}/H:x=x@1=1|0/I:0=0`,
   ];
-  const names = [PAUSE, ...phones.flat().map(({ name }) => name), PAUSE];
+  const spoken = phones.flat();
+  const names = [PAUSE, ...spoken.map(({ name }) => name), PAUSE];
   return contexts.map((context, index) => {
     const at = (offset: number): string => names[index + offset] ?? 'x';
-    return `${at(-2)}^${at(-1)}-${at(0)}+${at(1)}=${at(2)}${context}/J:${syllables.length}+${words.length}-1`;
+    const { asIfAfter: previous = at(-1), asIfBefore: next = at(1) } = spoken[index - 1] ?? {};
+    return `${at(-2)}^${previous}-${at(0)}+${next}=${at(2)}${context}/J:${syllables.length}+${words.length}-1`;
   });
 }
 

@@ -10,9 +10,12 @@ import { readTable } from '../content/table';
 import { toTableLine } from '../content/table-line';
 import { writeFiles } from '../shared/write-files';
 
-const COLUMNS = ['file', 'says', 'source', 'fingerprint', 'hash'] as const;
+const COLUMNS = ['file', 'says', 'source', 'fingerprint', 'hash', 'phone_ms'] as const;
 
-/** `fingerprint` stands for what went into the clip, `hash` for the file that came out. */
+/**
+ * `fingerprint` stands for what went into the clip, `hash` for the file that came out.
+ * `phone_ms` has the length of each phone, so that the check finds them without the voice.
+ */
 export type ManifestRow = Record<(typeof COLUMNS)[number], string>;
 export type Manifest = Map<string, ManifestRow>;
 

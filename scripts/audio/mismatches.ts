@@ -3,7 +3,7 @@
 import { type Inventory, totalBytes } from './inventory';
 import { planClips } from './plan';
 
-export const MAX_TOTAL_BYTES = 35_000_000;
+export const MAX_TOTAL_BYTES = 36_000_000;
 
 export function findMismatches(inventory: Inventory): string[] {
   const { make, remove, faults } = planClips(inventory);

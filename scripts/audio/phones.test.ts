@@ -1,4 +1,3 @@
-import { toSounds } from '../arabic/sounds';
 import { toPhones, withRelease } from './phones';
 
 const spell = (words) => words.map((word) => word.map(({ name }) => name).join(' ')).join(' | ');
@@ -8,10 +7,12 @@ test.each([
   ['a lax i before the last consonant', 'مِنْ', 'm ia n'],
   ['a plain final vowel', 'يَكْتُبُ', 'y a k t u b u'],
   ['a hamza before an opening vowel', 'اِسْمٌ', 'ah i s m ua n'],
+  ['a hamza before a suffix that is only a vowel', 'ـِي', 'ah ii'],
   ['th and dh', 'ثَوْبُ ذِي', '^ a w b u | th ii'],
-  ['doubled consonants', 'بَشَّرَ تَرَأَّسَ رَدَّ', 'b a chh a r a | t a r a ahh a s a | r a dd a'],
-  ['any vowel before an emphatic', 'رَخِيصٌ', 'r a x II S ua n'],
-  ['a after an emphatic, but not i', 'طَارَ صِفْ', 'T AA r a | S ia f'],
+  ['doubled consonants', 'بَشَّرَ تَرَأَّسَ رَدَّ', 'b a chh a r A | t a r A ahh a s a | r A dd a'],
+  ['any vowel before an emphatic', 'رَخِيصٌ', 'r A x II S ua n'],
+  ['a after an emphatic, but not i', 'طَارَ صِفْ', 'T AA r A | S ia f'],
+  ['a and ā after kh, gh and r, but not before', 'خَالَ غَدَا بَرَا', 'x AA l a | g A d aa | b a r AA'],
   ['an emphatic rather than a lax vowel', 'اِنْطَلِقْ', 'ah i n T A l I q'],
   ['vowels around a doubled emphatic', 'حَقَّقَ', 'H A qq A q A'],
   ['a word joined by wasl', 'فِي الدَّارِ', 'f i | dd aa r i'],
@@ -20,7 +21,7 @@ test.each([
   ['the light ā of Allāh after i', 'بِسْمِ اللّٰهِ لِلّٰهِ', 'b i s m i | ll aa h i | l i ll aa h i'],
   ['a light ā in a word that only sounds alike', 'وَلَّاهُ', 'w a ll aa h u'],
 ])('%s', (_rule, arabic, phones) => {
-  expect(spell(toPhones(toSounds(arabic)))).toBe(phones);
+  expect(spell(toPhones(arabic))).toBe(phones);
 });
 
 test.each([
@@ -28,5 +29,21 @@ test.each([
   ['اُكْتُبْ', 'ah u k t ua b i'],
   ['قَدْ كَتَبَتْ', 'q A d | k a t a b a t'],
 ])('only a voiced stop at the very end is released: %s', (arabic, phones) => {
-  expect(spell(withRelease(toPhones(toSounds(arabic))))).toBe(phones);
+  expect(spell(withRelease(toPhones(arabic)))).toBe(phones);
+});
+
+test.each([
+  ['طِينٌ', ['ii: i']],
+  ['تِينٌ', []],
+  ['طَالَ', []],
+  ['يَقُصُّ', ['U: uAfterQ', 'u: u']],
+  ['اللّٰهُ', ['a: allah', 'll: allah']],
+  ['عَبْدُ اللّٰهِ', ['ll: allah']],
+  ['صَدَقَ اللّٰهُ', ['ll: allah']],
+  ['بِسْمِ اللّٰهِ', []],
+])('the sounds of %s that no label makes heavy are darkened', (arabic, expected) => {
+  const darkened = toPhones(arabic)
+    .flat()
+    .filter(({ darkening }) => darkening);
+  expect(darkened.map(({ name, darkening }) => `${name}: ${darkening}`)).toEqual(expected);
 });

@@ -17,7 +17,7 @@ export type Clip = {
   arabic: string;
   /** The path of the recording that replaces the voice. */
   recording?: string;
-  row: Omit<ManifestRow, 'hash'>;
+  row: Omit<ManifestRow, 'hash' | 'phone_ms'>;
 };
 
 export type Plan = { make: Clip[]; remove: StoredFile[]; faults: string[] };
@@ -69,7 +69,7 @@ function toClip({ arabic, audioFile, transliteration }: Spoken, recording: Store
   // A recording's fingerprint leaves the method out, so that it changes only with a new take.
   const origin = recording
     ? { source: 'recording', fingerprint: recording.hash }
-    : { source: 'voice', fingerprint: shortHash(JSON.stringify([METHOD, toUtterance(arabic).labels])) };
+    : { source: 'voice', fingerprint: shortHash(JSON.stringify([METHOD, toUtterance(arabic)])) };
   return { arabic, recording: recording?.path, row: { file: audioFile, says: transliteration, ...origin } };
 }
 

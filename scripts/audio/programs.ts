@@ -1,8 +1,17 @@
-// Runs hts_engine and ffmpeg, and says plainly when one is missing or fails.
+// Runs the audio programs, and says plainly when one is missing or fails.
 
 import { execFile } from 'node:child_process';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 
-const DEBIAN_PACKAGES = { hts_engine: 'htsengine', ffmpeg: 'ffmpeg' };
+const DEBIAN_PACKAGES = {
+  hts_engine: 'htsengine',
+  sptk: 'sptk',
+  lame: 'lame',
+  ffmpeg: 'ffmpeg',
+  praat_nogui: 'praat',
+};
 const MAX_OUTPUT_BYTES = 256 * 2 ** 20;
 
 export function run(
@@ -26,4 +35,14 @@ export function run(
     // A program that stops early breaks the pipe. Its exit, above, has the cause.
     child.stdin?.on('error', () => undefined).end(input);
   });
+}
+
+/** For programs that take files, not pipes. */
+export async function inScratchFolder<Result>(work: (dir: string) => Promise<Result>): Promise<Result> {
+  const dir = await mkdtemp(join(tmpdir(), 'clip-'));
+  try {
+    return await work(dir);
+  } finally {
+    await rm(dir, { recursive: true });
+  }
 }

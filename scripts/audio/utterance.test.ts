@@ -1,15 +1,15 @@
-import { retime, toUtterance } from './utterance';
+import { placePhones, readDurations, retime, spanOf, toUtterance } from './utterance';
 
 /** Times the text as if the voice had given every phone `voiceMs`. */
 function time(arabic, voiceMs) {
   const utterance = toUtterance(arabic);
-  const voiceTimed = utterance.labels.map(
-    (label, index) => `${index * voiceMs * 1e4} ${(index + 1) * voiceMs * 1e4} ${label}\n`,
+  const { timed, phoneMs } = retime(
+    utterance,
+    utterance.labels.map(() => voiceMs),
   );
-  const { timed, speech } = retime(utterance, voiceTimed.join(''));
   const rows = timed.split('\n').map((line) => line.split(' '));
-  const all = rows.map(([start, end]) => (end - start) / 1e4);
-  return { rows, speech, all, text: all.slice(1, 1 + utterance.phones.length) };
+  const speech = spanOf(placePhones(utterance.words, phoneMs, 80).flat());
+  return { rows, speech, all: readDurations(timed), text: phoneMs };
 }
 
 test('a final long vowel is more than twice as long as a short one', () => {
@@ -29,11 +29,22 @@ test('the release of a final stop is too short to be a syllable', () => {
 
 test('the carrier follows without a gap and lies outside the speech', () => {
   const { rows, all, speech } = time('لَا', 70);
-  expect(all).toEqual([80, 80, 280, 140, 70, 70, 70, 70, 70, 70, 70]);
+  expect(all).toEqual([80, 80, 280, 140, 70, 70, 70, 70, 70, 70]);
   expect(rows.slice(1).map(([start]) => start)).toEqual(rows.slice(0, -1).map(([, end]) => end));
   expect(speech).toEqual({ startMs: 80, endMs: 440 });
 });
 
 test('refuses timings that do not cover the labels', () => {
-  expect(() => retime(toUtterance('لَا'), '')).toThrow('timed 0 of 11');
+  expect(() => retime(toUtterance('لَا'), [])).toThrow('timed 0 of 10');
+});
+
+test.each([
+  ['كَتَبَ', 'h'],
+  ['مَا', 'h'],
+  ['بَيْتٌ', 'h'],
+  ['كَتَبَتْ', 't'],
+  ['قَدْ', 't'],
+])('no t follows an ending that would glide into it: after %s comes %s', (arabic, next) => {
+  const { words, labels } = toUtterance(arabic);
+  expect(labels[words.flat().length]).toContain(`+${next}=`);
 });
