@@ -15,12 +15,16 @@ export const FORMAT_VERSION = 2;
 // The days that a Date can hold.
 const LAST_DAY = 100_000_000;
 
-function numberFrom(min: number, max: number): v.GenericSchema<number> {
-  return v.pipe(v.number(), v.minValue(min), v.maxValue(max));
+// As the app writes dates: other ISO forms sort wrongly as text, and Date cannot read them all.
+const UTC_TIME = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])T([01]\d|2[0-3])(:[0-5]\d){2}(\.\d+)?Z$/;
+
+// Each field is checked in one step, as a launch checks tens of thousands and a pipe takes several.
+function numberFrom(min: number, max: number): v.GenericSchema<unknown, number> {
+  return v.custom<number>((input) => typeof input === 'number' && input >= min && input <= max);
 }
 
-function wholeNumber(min: number, max = Infinity): v.GenericSchema<number> {
-  return v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
+function wholeNumber(min: number, max = Infinity): v.GenericSchema<unknown, number> {
+  return v.custom<number>((input) => Number.isInteger(input) && Number(input) >= min && Number(input) <= max);
 }
 
 /** A bad item drops only itself. */
@@ -31,9 +35,8 @@ function soundItems<Item>(schema: v.GenericSchema<unknown, Item>): v.GenericSche
   );
 }
 
-// In UTC, as the app writes them: other ISO forms sort wrongly as text, and Date cannot read them all.
-const timestamp = v.pipe(v.string(), v.isoTimestamp(), v.endsWith('Z'));
-const optionalTimestamp = v.fallback(v.optional(timestamp), undefined);
+const isTimestamp = (input: unknown): boolean => typeof input === 'string' && UTC_TIME.test(input);
+const optionalTimestamp = v.fallback(v.custom<string | undefined>(isTimestamp), () => undefined);
 const offUnlessTrue = v.fallback(v.boolean(), false);
 
 const wordState = v.object({
@@ -43,12 +46,8 @@ const wordState = v.object({
   marked: offUnlessTrue,
   markedAt: optionalTimestamp,
   run: v.fallback(v.optional(wholeNumber(1, FULL_RUN)), undefined),
-  difficulty: v.fallback(
-    v.pipe(
-      v.number(),
-      v.transform((difficulty) => clamp(Math.round(difficulty), 0, MAX_DIFFICULTY)),
-    ),
-    0,
+  difficulty: v.fallback(wholeNumber(0, MAX_DIFFICULTY), (bad) =>
+    typeof bad?.value === 'number' ? clamp(Math.round(bad.value), 0, MAX_DIFFICULTY) : 0,
   ),
   difficultAt: optionalTimestamp,
   known: offUnlessTrue,
@@ -72,7 +71,7 @@ const quizRecord = v.object({
   total: wholeNumber(1),
   correct: wholeNumber(0),
   missedWordIds: v.fallback(v.array(v.string()), () => []),
-  finishedAt: timestamp,
+  finishedAt: v.custom<string>(isTimestamp),
 });
 
 const settings = v.object({
