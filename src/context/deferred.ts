@@ -4,7 +4,7 @@ import once from 'lodash/once';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 // Evaluating a large module blocks the thread, so what has just been rendered is drawn before it.
-const AFTER_DRAWING_MS = 100;
+const AFTER_DRAWING_MS = 50;
 
 export type Deferred<Value> = {
   /** For an effect: gives the function that calls it off. */
@@ -14,8 +14,12 @@ export type Deferred<Value> = {
 };
 
 export function afterDrawing(work: () => void): () => void {
-  const timer = setTimeout(work, AFTER_DRAWING_MS);
-  return () => clearTimeout(timer);
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const frame = requestAnimationFrame(() => (timer = setTimeout(work, AFTER_DRAWING_MS)));
+  return () => {
+    cancelAnimationFrame(frame);
+    clearTimeout(timer);
+  };
 }
 
 export function deferred<Value>(name: string, fetchValue: () => Promise<Value>): Deferred<Value> {

@@ -12,6 +12,7 @@ import { createServices } from './services';
 
 jest.mock('expo-file-system', () => jest.requireActual('@/testing/fake-file-system'));
 jest.useFakeTimers();
+global.requestAnimationFrame = (onFrame) => setTimeout(onFrame, 16);
 
 function launchOn(file, parts = {}) {
   resetDisk({ [MAIN_FILE]: JSON.stringify(file) });

@@ -3,6 +3,7 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
+import { afterDrawing } from '@/context/deferred';
 import { useServices } from '@/context/services-context';
 
 type Clip = { hasFailed: boolean; play: () => void; playSlowly: () => void };
@@ -20,10 +21,8 @@ export function useClip(audioFile: string): Clip {
 export function useAutoplay(audioFile: string | null, cue: string | number): void {
   const { speaker } = useServices();
   useEffect(() => {
-    if (audioFile) {
-      void speaker.say(audioFile);
-    } else {
-      speaker.stop();
-    }
+    speaker.stop();
+    // Android builds a player on its UI thread, which would hold back the frame that the sound belongs to.
+    return audioFile ? afterDrawing(() => void speaker.say(audioFile)) : undefined;
   }, [speaker, audioFile, cue]);
 }
