@@ -17,7 +17,7 @@ type FormRowProps = {
   arabic?: ReactNode;
 };
 
-export function FormRow({ name, form, arabic = form.arabic }: FormRowProps): ReactElement {
+export function FormRow({ name, form, arabic }: FormRowProps): ReactElement {
   return (
     <View testID="form-row" className="flex-row items-center py-1 pl-3.5 pr-1">
       <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
@@ -26,7 +26,7 @@ export function FormRow({ name, form, arabic = form.arabic }: FormRowProps): Rea
           <Transliteration>{form.transliteration}</Transliteration>
         </View>
         <ArabicText size="choice" width="grow">
-          {arabic}
+          {arabic ?? form.arabic}
         </ArabicText>
       </View>
       <SpeakerButton audioFile={form.audioFile} subject={form.transliteration} />

@@ -96,7 +96,7 @@ export function WordList(props: WordListProps): ReactElement {
       // Without it, the rows that are drawn would ignore a change of `renderItem`.
       extraData={renderItem}
       estimatedItemSize={USUAL_ROW_PX * textScale}
-      initialScrollIndex={first.index > 0 ? first.index : undefined}
+      firstInView={first.index}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
     />
