@@ -3,8 +3,8 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { useMenus } from '@/context/presentation-context';
-import { useIsCramped } from '@/hooks/use-is-cramped';
 import { useKnownCount } from '@/hooks/use-records';
+import { useIsCramped } from '@/hooks/use-screen-room';
 import { percent } from '@/models/progress';
 
 import { Icon } from './ui/Icon';

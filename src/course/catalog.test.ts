@@ -1,5 +1,5 @@
 import { clips } from '@/assets/content/clips';
-import { planLesson } from '@/models/quiz-scopes';
+import { lessonScope } from '@/models/quiz-scopes';
 import { idsOf } from '@/testing/sample-course';
 
 import { bundledCatalog } from './bundled-catalog';
@@ -23,7 +23,7 @@ test('مِنْ and مَنْ are shipped as two words with two clips', () => {
 });
 
 test('every lesson has a quiz, and that of a review covers its book so far', () => {
-  const quizOf = (lesson) => planLesson(lesson, bundledCatalog.lessonsOf(lesson.bookId));
+  const quizOf = (lesson) => lessonScope(lesson, bundledCatalog.lessonsOf(lesson.bookId));
   expect(bundledCatalog.lessons.filter((lesson) => quizOf(lesson).wordIds.length < 4)).toEqual([]);
   expect(quizOf(bundledCatalog.lesson(208)).lessonIds).toEqual([201, 202, 203, 204, 205, 206, 207, 208]);
   expect(quizOf(bundledCatalog.lesson(207))).toMatchObject({ lessonIds: [207], occasion: 'lesson' });

@@ -8,7 +8,7 @@ import { composeQuiz } from '@/models/compose-quiz';
 import { drawWords } from '@/models/draw';
 import { placeToStudy } from '@/models/parts';
 import { missedIn } from '@/models/quiz';
-import { planLesson, planLessons, planList, planReview } from '@/models/quiz-scopes';
+import { lessonScope, lessonsScope, listScope, reviewScope } from '@/models/quiz-scopes';
 import { EMPTY_RECORDS, withFinishedQuiz, withGrades } from '@/models/records';
 import { leftToLearn, planNextRound } from '@/models/rounds';
 import { dayOf, dueWordIds } from '@/models/schedule';
@@ -58,7 +58,7 @@ test('in a year no graded word drops out of review, and one that is always right
     const today = dayOf(noonOf(day));
     const dueIds = dueWordIds(records.schedules, today);
     if (dueIds.length >= 4) {
-      study(planReview(dueIds, catalog.lessons), day);
+      study(reviewScope(dueIds, catalog.lessons), day);
       expect(dueWordIds(records.schedules, today)).toEqual([]);
     }
     if (day % 7 === 0) {
@@ -66,7 +66,7 @@ test('in a year no graded word drops out of review, and one that is always right
         lessonId: records.lastLessonId,
       });
       const lesson = catalog.lesson(lessonId);
-      study(planLesson(lesson, catalog.lessonsOf(lesson.bookId)), day);
+      study(lessonScope(lesson, catalog.lessonsOf(lesson.bookId)), day);
     }
   }
 
@@ -84,7 +84,7 @@ test('in a year no graded word drops out of review, and one that is always right
 test('known words take 3 places in 10 of a quiz on two books once they are due, and none before', () => {
   const answers = catalog.wordIdsIn([101, 102]).map((wordId) => ({ wordId, isCorrect: true }));
   const records = recordsWith(withGrades(EMPTY_RECORDS, answers, noonOf(0)));
-  const plan = { ...planLessons(catalog.lessons.filter(({ bookId }) => bookId <= 2)), count: 10 };
+  const plan = { ...lessonsScope(catalog.lessons.filter(({ bookId }) => bookId <= 2)), count: 10 };
   const knownAskedOn = (day) =>
     times(100, () => drawWords(plan, records, dayOf(noonOf(day))))
       .flat()
@@ -95,7 +95,7 @@ test('known words take 3 places in 10 of a quiz on two books once they are due, 
 test('difficult words are asked round after round until each is known', () => {
   const wordIds = catalog.wordIdsIn([101]);
   const before = recordsWith({ wordStates: sameStates(wordIds, { difficulty: 2 }) });
-  const scope = { ...planList('difficult', before.wordStates, catalog.wordIds), count: 10 };
+  const scope = { ...listScope('difficult', before.wordStates, catalog.wordIds), count: 10 };
   const { records, given } = quizToTheEnd(before, scope, noonOf(0), () => true);
   expect(wordIds.filter((wordId) => !records.wordStates.get(wordId).known)).toEqual([]);
   expect(given).toHaveLength(3 * wordIds.length);

@@ -1,7 +1,7 @@
 // Starts a quiz, with the direction and count that the learner last chose.
 
 import { useServices } from '@/context/services-context';
-import { planList, type QuizScope } from '@/models/quiz-scopes';
+import { listScope, type QuizScope } from '@/models/quiz-scopes';
 import type { ListKind } from '@/models/word-lists';
 import { useStack } from '@/navigation/routes';
 
@@ -10,7 +10,7 @@ export function useStartQuiz(): (of: QuizScope | ListKind) => void {
   const stack = useStack();
   return (of) => {
     const { quizDirection: direction, quizCount: count } = store.get('settings');
-    const scope = typeof of === 'string' ? planList(of, store.get('wordStates'), catalog.wordIds) : of;
+    const scope = typeof of === 'string' ? listScope(of, store.get('wordStates'), catalog.wordIds) : of;
     stack.navigate('Quiz', { direction, count, ...scope });
   };
 }

@@ -14,7 +14,7 @@ import {
 } from '@/testing/sample-course';
 
 import { composeQuiz } from './compose-quiz';
-import { planList } from './quiz-scopes';
+import { listScope } from './quiz-scopes';
 
 const formOf = (name) => ({ arabic: name, transliteration: name, audioFile: `${name}.mp3` });
 const noun = sampleWord('noun', { plural: formOf('nouns') });
@@ -39,7 +39,7 @@ test('two flags in each of two books ask exactly those four, each among its own 
     two2: star,
   });
   const questions = compose(
-    planFor([], { ...planList('marked', states, idsOf(lexicon.words)), count: 10 }),
+    planFor([], { ...listScope('marked', states, idsOf(lexicon.words)), count: 10 }),
     states,
   );
   expect(questions.map(({ word }) => word.id).sort()).toEqual(['one0', 'one1', 'two0', 'two1']);

@@ -18,7 +18,8 @@ function pairingBy(appearance: (form: Spoken) => string, courseWords: readonly W
   // A Map, as thousands of keys on a plain object would delay the start of a quiz.
   const twins = new Map<string, Word[]>();
   for (const word of courseWords) {
-    for (const key of spokenFormsOf(word).map(appearance)) {
+    for (const form of spokenFormsOf(word)) {
+      const key = appearance(form);
       twins.set(key, twins.get(key)?.concat(word) ?? [word]);
     }
   }

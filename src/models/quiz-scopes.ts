@@ -8,11 +8,11 @@ import type { WordStates } from './word-state';
 /** A plan that lacks the learner's direction, and their count unless it has its own. */
 export type QuizScope = Omit<QuizPlan, 'direction' | 'count'> & { count?: number };
 
-export function planList(source: ListKind, states: WordStates, courseWordIds: Iterable<string>): QuizScope {
+export function listScope(source: ListKind, states: WordStates, courseWordIds: Iterable<string>): QuizScope {
   return { source, lessonIds: [], wordIds: sortedWordIds(states, source, 'lesson', courseWordIds) };
 }
 
-export function planLessons(lessons: readonly Lesson[]): QuizScope {
+export function lessonsScope(lessons: readonly Lesson[]): QuizScope {
   return {
     source: 'lessons',
     lessonIds: lessons.map((lesson) => lesson.id),
@@ -21,18 +21,18 @@ export function planLessons(lessons: readonly Lesson[]): QuizScope {
 }
 
 /** A lesson with too few words for a quiz of its own gets one of its book so far. */
-export function planLesson(lesson: Lesson, bookLessons: readonly Lesson[]): QuizScope {
+export function lessonScope(lesson: Lesson, bookLessons: readonly Lesson[]): QuizScope {
   return canQuiz(lesson.wordIds.length)
-    ? { ...planLessons([lesson]), occasion: 'lesson' }
-    : planLessons(bookLessons.filter(({ number }) => number <= lesson.number));
+    ? { ...lessonsScope([lesson]), occasion: 'lesson' }
+    : lessonsScope(bookLessons.filter(({ number }) => number <= lesson.number));
 }
 
-export function planPart(lessonId: number, wordIds: readonly string[]): QuizScope {
+export function partScope(lessonId: number, wordIds: readonly string[]): QuizScope {
   return { source: 'lessons', lessonIds: [lessonId], wordIds, count: wordIds.length, occasion: 'part' };
 }
 
-export function planReview(dueIds: readonly string[], lessons: readonly Lesson[]): QuizScope {
+export function reviewScope(dueIds: readonly string[], lessons: readonly Lesson[]): QuizScope {
   const due = new Set(dueIds);
   const touched = lessons.filter(({ wordIds }) => wordIds.some((wordId) => due.has(wordId)));
-  return { ...planLessons(touched), wordIds: dueIds, occasion: 'review' };
+  return { ...lessonsScope(touched), wordIds: dueIds, occasion: 'review' };
 }

@@ -14,7 +14,7 @@ import { useMenus } from '@/context/presentation-context';
 import { useServices } from '@/context/services-context';
 import { useLessonName } from '@/hooks/use-lesson-name';
 import { useStartQuiz } from '@/hooks/use-start-quiz';
-import { planLesson } from '@/models/quiz-scopes';
+import { lessonScope } from '@/models/quiz-scopes';
 import type { ScreenProps } from '@/navigation/routes';
 
 export function LessonScreen({ route, navigation }: ScreenProps<'Lesson'>): ReactElement {
@@ -24,7 +24,7 @@ export function LessonScreen({ route, navigation }: ScreenProps<'Lesson'>): Reac
   const menus = useMenus();
   const name = useLessonName(id);
   const startQuiz = useStartQuiz();
-  const quiz = planLesson(lesson, catalog.lessonsOf(lesson.bookId));
+  const quiz = lessonScope(lesson, catalog.lessonsOf(lesson.bookId));
   const continueFromHere = (): void => store.set({ lastLessonId: id });
 
   function openFlashcards(): void {

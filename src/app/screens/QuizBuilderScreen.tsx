@@ -16,7 +16,7 @@ import { useServices } from '@/context/services-context';
 import { useListSize } from '@/hooks/use-records';
 import { useStartQuiz } from '@/hooks/use-start-quiz';
 import { canQuiz, type QuizSource } from '@/models/quiz';
-import { planLessons } from '@/models/quiz-scopes';
+import { lessonsScope } from '@/models/quiz-scopes';
 import { toggleGroup } from '@/models/selection';
 
 export function QuizBuilderScreen(): ReactElement {
@@ -25,7 +25,7 @@ export function QuizBuilderScreen(): ReactElement {
   const startQuiz = useStartQuiz();
   const [source, setSource] = useState<QuizSource>('lessons');
   const [selected, setSelected] = useState<ReadonlySet<number>>(new Set());
-  const lessons = planLessons(catalog.lessons.filter((lesson) => selected.has(lesson.id)));
+  const lessons = lessonsScope(catalog.lessons.filter((lesson) => selected.has(lesson.id)));
   const sizes = {
     lessons: lessons.wordIds.length,
     marked: useListSize('marked'),

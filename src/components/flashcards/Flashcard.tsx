@@ -3,7 +3,7 @@
 import type { ReactElement } from 'react';
 
 import { useMenus } from '@/context/presentation-context';
-import { useIsShort } from '@/hooks/use-is-cramped';
+import { useIsShort } from '@/hooks/use-screen-room';
 import { useClip } from '@/hooks/use-speaker';
 import type { Word } from '@/models/content';
 

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 
 import { useMenus } from '@/context/presentation-context';
 import { useServices } from '@/context/services-context';
-import { useIsCramped } from '@/hooks/use-is-cramped';
+import { useIsCramped } from '@/hooks/use-screen-room';
 import type { Book } from '@/models/content';
 import { inArabicDigits } from '@/models/mixed-script';
 import { useStack } from '@/navigation/routes';

@@ -9,7 +9,7 @@ import { useStartQuiz } from '@/hooks/use-start-quiz';
 import { useStudyPlace } from '@/hooks/use-study-place';
 import { useToday } from '@/hooks/use-today';
 import { canQuiz } from '@/models/quiz';
-import { planReview } from '@/models/quiz-scopes';
+import { reviewScope } from '@/models/quiz-scopes';
 import { dueWordIds } from '@/models/schedule';
 import { useStack } from '@/navigation/routes';
 
@@ -44,7 +44,7 @@ export function ContinueCard(): ReactElement {
           <Button
             testID="review-start"
             label={today.review(dueIds.length)}
-            onPress={() => startQuiz(planReview(dueIds, catalog.lessons))}
+            onPress={() => startQuiz(reviewScope(dueIds, catalog.lessons))}
           />
         ) : null}
         {place ? (

@@ -4,10 +4,10 @@ import type { ReactElement } from 'react';
 
 import { useMenus } from '@/context/presentation-context';
 import { useServices } from '@/context/services-context';
-import { useIsCramped } from '@/hooks/use-is-cramped';
 import { useLessonName } from '@/hooks/use-lesson-name';
 import { useLoaded } from '@/hooks/use-loaded';
 import { useKnownCount } from '@/hooks/use-records';
+import { useIsCramped } from '@/hooks/use-screen-room';
 import type { StudyPlace } from '@/models/parts';
 
 import { ArabicText } from '../ArabicText';

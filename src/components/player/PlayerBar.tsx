@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 
 import type { Recital } from '@/audio/recital';
 import { useMenus } from '@/context/presentation-context';
-import { useIsCramped } from '@/hooks/use-is-cramped';
+import { useIsCramped } from '@/hooks/use-screen-room';
 
 import { ArabicText } from '../ArabicText';
 import { Translated } from '../Translated';

@@ -3,8 +3,8 @@
 import type { ReactElement } from 'react';
 
 import { useMenus } from '@/context/presentation-context';
-import { useIsCramped } from '@/hooks/use-is-cramped';
 import { useSettings } from '@/hooks/use-records';
+import { useIsCramped } from '@/hooks/use-screen-room';
 import type { PlayOptions } from '@/models/settings';
 
 import { Icon } from '../ui/Icon';

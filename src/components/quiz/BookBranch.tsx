@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 
 import { useLang, useMenus } from '@/context/presentation-context';
 import { useServices } from '@/context/services-context';
-import { useIsCramped } from '@/hooks/use-is-cramped';
+import { useIsCramped } from '@/hooks/use-screen-room';
 import type { Book } from '@/models/content';
 import { localize } from '@/models/language';
 import { checkedState } from '@/models/selection';

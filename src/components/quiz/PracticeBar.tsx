@@ -4,8 +4,8 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { useMenus, useTextScale } from '@/context/presentation-context';
-import { useIsCramped } from '@/hooks/use-is-cramped';
 import { useSettings } from '@/hooks/use-records';
+import { useIsCramped } from '@/hooks/use-screen-room';
 import { canQuiz, questionCount } from '@/models/quiz';
 import { useStack } from '@/navigation/routes';
 

@@ -4,7 +4,7 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTextScale } from '@/context/presentation-context';
-import { useIsShort } from '@/hooks/use-is-cramped';
+import { useIsShort } from '@/hooks/use-screen-room';
 import { CARD_INSET_PX } from '@/styles/spacing';
 
 // The title bar, the progress bar, the footer and the gaps between the cards.

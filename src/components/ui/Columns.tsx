@@ -3,7 +3,7 @@
 import { Children, type PropsWithChildren, type ReactElement } from 'react';
 import { type ViewProps } from 'react-native';
 
-import { useIsCramped } from '@/hooks/use-is-cramped';
+import { useIsCramped } from '@/hooks/use-screen-room';
 
 import { View } from './styled';
 

@@ -7,7 +7,7 @@ import { useKnownCount } from '@/hooks/use-records';
 import { useStartQuiz } from '@/hooks/use-start-quiz';
 import type { Lesson } from '@/models/content';
 import { partsOf } from '@/models/parts';
-import { planPart } from '@/models/quiz-scopes';
+import { partScope } from '@/models/quiz-scopes';
 
 import type { ListItem } from './WordList';
 import { Chip } from '../ui/Chip';
@@ -27,7 +27,7 @@ function PartHeader({ lessonId, wordIds, part, partCount }: PartHeaderProps): Re
         <Chip
           testID="part-quiz-start"
           label={menus.quiz.thisPart}
-          onPress={() => startQuiz(planPart(lessonId, wordIds))}
+          onPress={() => startQuiz(partScope(lessonId, wordIds))}
         />
       }
     />

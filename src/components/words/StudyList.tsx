@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { useMenus } from '@/context/presentation-context';
-import { useIsCramped, useIsShort } from '@/hooks/use-is-cramped';
+import { useIsCramped, useIsShort } from '@/hooks/use-screen-room';
 
 import { useSelfTest } from './use-self-test';
 import { WordList, type WordListProps } from './WordList';
