@@ -35,7 +35,7 @@ describe('npm run content:retire', () => {
     const tables = mapKeys({ ...SAMPLE, ...course }, (_, name) => `content/${name}`);
     const clips = { 'w0001.mp3': 'voice', 'w0002.mp3': 'voice', 'w0002_pl.mp3': 'a recording' };
     withFiles({ ...tables, ...mapKeys(clips, (_, name) => `assets/audio/w00/${name}`) }, (root) => {
-      const made = { says: 'a', source: 'voice', fingerprint: 'f', hash: shortHash('voice') };
+      const made = { says: 'a', source: 'voice', fingerprint: 'f', hash: shortHash('voice'), phone_ms: '90' };
       writeManifest(
         join(root, 'content/clips.tsv'),
         Object.keys(clips).map((file) => ({ file, ...made })),

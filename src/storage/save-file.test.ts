@@ -1,5 +1,3 @@
-import isEqual from 'lodash/isEqual';
-
 import { EMPTY_RECORDS } from '@/models/records';
 import { cutPower, disk, resetDisk, textsOnDisk } from '@/testing/fake-file-system';
 import { statesOf } from '@/testing/sample-course';
@@ -25,7 +23,7 @@ function launchOn(texts) {
 
 function opensAsOneOf(texts, allowed) {
   const { records } = launchOn(texts);
-  return allowed.some((each) => isEqual(each, records));
+  return allowed.some((each) => encodeRecords(each) === encodeRecords(records));
 }
 
 function keptAside(texts = textsOnDisk()) {
