@@ -28,8 +28,8 @@ export function NextLesson({ place }: { place: StudyPlace }): ReactElement {
   const name = useLessonName(place.lessonId);
   const known = useKnownCount(wordIds);
   const arabic = [...wordIds.slice(wordIds.indexOf(place.wordId)), ...wordIds]
-    .map((wordId) => words?.word(wordId).arabic)
-    .find((text) => text && text.length <= MOST_CHARACTERS);
+    .map((wordId) => words?.word(wordId))
+    .find((word) => word && word.pos !== 'particle' && word.arabic.length <= MOST_CHARACTERS)?.arabic;
 
   return (
     <View className={isCramped ? '' : 'flex-row items-center'}>
