@@ -36,7 +36,7 @@ export function BookScreen({ route, navigation }: ScreenProps<'Book'>): ReactEle
             look={lesson.id === currentId ? 'current' : 'plain'}
             aria-current={lesson.id === currentId || undefined}
             className="px-3.5 py-3"
-            onLayout={index === firstInView ? openAtChild : undefined}
+            onLayout={index > 0 && index === firstInView ? openAtChild : undefined}
             onPress={() => navigation.navigate('Lesson', { lessonId: lesson.id })}
           >
             <ProgressSummary title={<LessonTitle lesson={lesson} />} wordIds={lesson.wordIds} />

@@ -14,7 +14,7 @@ export function useOpenAtChild(): Wiring {
   function openAtChild({ nativeEvent }: LayoutChangeEvent): void {
     if (!hasOpened.current) {
       hasOpened.current = true;
-      pageRef.current?.scrollTo({ y: nativeEvent.layout.y - PAGE_SPACING.paddingTop, animated: false });
+      pageRef.current?.scrollTo({ y: nativeEvent.layout.y - PAGE_SPACING.gap, animated: false });
     }
   }
 

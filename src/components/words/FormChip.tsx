@@ -30,7 +30,7 @@ export function FormChip({ form, caption, name }: FormChipProps): ReactElement {
       onPress={play}
     >
       <View className="absolute bottom-1 left-0 right-0 top-1 rounded-chip bg-page" />
-      <Label size="caption" tone="soft">
+      <Label size="caption" tone="soft" style={{ paddingVertical: 8 }}>
         {caption}
       </Label>
       <ArabicText size="inline">{form.arabic}</ArabicText>

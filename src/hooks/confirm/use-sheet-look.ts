@@ -22,7 +22,12 @@ export function useSheetLook(): Partial<ActionSheetOptions> {
   return {
     userInterfaceStyle: useScheme(),
     destructiveColor: palette.bad,
-    containerStyle: { backgroundColor: palette.surface, paddingBottom: bottom },
+    containerStyle: {
+      backgroundColor: palette.surface,
+      paddingBottom: bottom,
+      borderTopLeftRadius: 16,
+      borderTopRightRadius: 16,
+    },
     titleTextStyle: { fontSize: sized('title'), color: palette.ink, fontWeight: 'bold' },
     messageTextStyle: { fontSize: sized('body'), color: palette.soft },
     textStyle: { fontSize: sized('body', MAX_OPTION_PX), color: palette.ink, flexShrink: 1 },
