@@ -13,7 +13,7 @@ export function checkChoice(column: string, value: string, choices: readonly str
   return !choices.includes(value) && `${column} "${value}" is not one of ${choices.join(', ')}`;
 }
 
-export function checkFilled(column: string, value: string): string | false {
+function checkFilled(column: string, value: string): string | false {
   return !value && `${column} is empty`;
 }
 

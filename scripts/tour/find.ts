@@ -34,7 +34,7 @@ export function textOf(view: View): string {
     .join(view.type.endsWith('Text') ? '' : ' ');
 }
 
-export function matches(view: View, target: Target): boolean {
+function matches(view: View, target: Target): boolean {
   const { testID, role, accessibilityRole, accessibilityLabel } = view.props;
   if (typeof target === 'string') {
     return testID === target;
