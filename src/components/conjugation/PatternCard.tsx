@@ -9,10 +9,11 @@ import { rootPieces } from '@/models/root-letters';
 
 import { ArabicText } from '../ArabicText';
 import { Translated } from '../Translated';
-import { ColoredPieces } from './ColoredPieces';
 import { Card } from '../ui/Card';
 import { Label } from '../ui/Label';
 import { View } from '../ui/styled';
+
+import { ColoredPieces } from './ColoredPieces';
 
 function withArabicRuns(sentence: string): ReactNode {
   return scriptRuns(sentence).map(({ text, isArabic }, index) =>

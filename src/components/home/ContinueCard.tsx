@@ -13,11 +13,12 @@ import { reviewScope } from '@/models/quiz-scopes';
 import { dueWordIds } from '@/models/schedule';
 import { useStack } from '@/navigation/routes';
 
-import { NextLesson } from './NextLesson';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Columns } from '../ui/Columns';
 import { Label } from '../ui/Label';
+
+import { NextLesson } from './NextLesson';
 
 export function ContinueCard(): ReactElement {
   const { catalog } = useServices();

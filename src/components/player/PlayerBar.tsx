@@ -10,12 +10,13 @@ import { useIsCramped } from '@/hooks/use-screen-room';
 
 import { ArabicText } from '../ArabicText';
 import { Translated } from '../Translated';
-import { PlayerSwitches } from './PlayerSwitches';
 import { IconButton } from '../ui/IconButton';
 import { Label } from '../ui/Label';
 import { View } from '../ui/styled';
 import { TagToggle } from '../words/TagToggle';
 import type { SelfTest } from '../words/use-self-test';
+
+import { PlayerSwitches } from './PlayerSwitches';
 
 /** A screen that times out sends the app to the background, which would end the sound. */
 function KeepScreenAwake(): null {

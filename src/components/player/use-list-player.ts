@@ -10,8 +10,9 @@ import { useServices } from '@/context/services-context';
 import { useLexicon } from '@/hooks/use-lexicon';
 import { PAGE_SPACING } from '@/styles/spacing';
 
-import { watchHand } from './watch-hand';
 import type { ListWiring } from '../ui/ListPage';
+
+import { watchHand } from './watch-hand';
 
 type ListPlayer = { recital: Recital; playFromView: () => void; wiring: ListWiring; touchProps: ViewProps };
 

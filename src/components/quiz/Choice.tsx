@@ -8,8 +8,6 @@ import { localize } from '@/models/language';
 import type { Verdict } from '@/models/quiz-session';
 import type { ArabicSize } from '@/styles/typography';
 
-import { arabicWidthPx, fitArabic, textWidthPx } from './question-fit';
-import { useQuestionRoom, type QuestionRoom } from './use-question-room';
 import { ArabicText } from '../ArabicText';
 import { TappableCard } from '../ui/Card';
 import { Icon } from '../ui/Icon';
@@ -17,6 +15,9 @@ import { Label } from '../ui/Label';
 import { View } from '../ui/styled';
 import type { TappableProps } from '../ui/Tappable';
 import { WordMeaning } from '../words/WordMeaning';
+
+import { arabicWidthPx, fitArabic, textWidthPx } from './question-fit';
+import { useQuestionRoom, type QuestionRoom } from './use-question-room';
 
 type Face = { word: Word; isArabic: boolean };
 

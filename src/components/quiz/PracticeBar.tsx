@@ -9,12 +9,13 @@ import { useIsCramped } from '@/hooks/use-screen-room';
 import { canQuiz, questionCount } from '@/models/quiz';
 import { useStack } from '@/navigation/routes';
 
-import { QuizOptions } from './QuizOptions';
 import { Button, BUTTON_LOOKS } from '../ui/Button';
 import { Footer } from '../ui/Footer';
 import { IconButton } from '../ui/IconButton';
 import { SplitButton } from '../ui/SplitButton';
 import { ScrollView, View } from '../ui/styled';
+
+import { QuizOptions } from './QuizOptions';
 
 type PracticeBarProps = {
   cardCount: number;

@@ -7,8 +7,6 @@ import { useClip } from '@/hooks/use-speaker';
 import type { DirectionRules } from '@/models/directions';
 import type { Question } from '@/models/quiz';
 
-import { fitArabic } from './question-fit';
-import { useQuestionRoom } from './use-question-room';
 import { ArabicText } from '../ArabicText';
 import { Card } from '../ui/Card';
 import { Hint } from '../ui/Hint';
@@ -20,6 +18,9 @@ import { SpeakerButton } from '../words/SpeakerButton';
 import { TagToggle } from '../words/TagToggle';
 import { Transliteration } from '../words/Transliteration';
 import { WordMeaning } from '../words/WordMeaning';
+
+import { fitArabic } from './question-fit';
+import { useQuestionRoom } from './use-question-room';
 
 type PromptProps = { question: Question; rules: DirectionRules; isAnswered: boolean };
 

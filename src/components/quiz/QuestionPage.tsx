@@ -6,10 +6,11 @@ import type { Word } from '@/models/content';
 import type { DirectionRules } from '@/models/directions';
 import { currentQuestion, verdictOn, type Session } from '@/models/quiz-session';
 
+import { Page } from '../ui/Page';
+
 import { Choice } from './Choice';
 import { Prompt } from './Prompt';
 import { useScrollIntoView } from './use-scroll-into-view';
-import { Page } from '../ui/Page';
 
 type QuestionPageProps = { session: Session; rules: DirectionRules; onPick: (choice: Word) => void };
 

@@ -7,9 +7,10 @@ import { useSettings } from '@/hooks/use-records';
 import { DIRECTIONS } from '@/models/directions';
 import { countToRemember } from '@/models/quiz';
 
-import { CountPicker } from './CountPicker';
 import { Pills } from '../ui/Pills';
 import { Section } from '../ui/Section';
+
+import { CountPicker } from './CountPicker';
 
 export function QuizOptions({ sourceSize }: { sourceSize: number }): ReactElement {
   const { builder, directions } = useMenus();

@@ -5,10 +5,11 @@ import type { ReactElement, ReactNode } from 'react';
 import type { Spoken } from '@/models/content';
 
 import { ArabicText } from '../ArabicText';
-import { SpeakerButton } from './SpeakerButton';
-import { Transliteration } from './Transliteration';
 import { Label } from '../ui/Label';
 import { View } from '../ui/styled';
+
+import { SpeakerButton } from './SpeakerButton';
+import { Transliteration } from './Transliteration';
 
 type FormRowProps = {
   name: string;

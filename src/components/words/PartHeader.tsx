@@ -9,9 +9,10 @@ import type { Lesson } from '@/models/content';
 import { partsOf } from '@/models/parts';
 import { partScope } from '@/models/quiz-scopes';
 
-import type { ListItem } from './WordList';
 import { Chip } from '../ui/Chip';
 import { Section } from '../ui/Section';
+
+import type { ListItem } from './WordList';
 
 type PartHeaderProps = { lessonId: number; wordIds: readonly string[]; part: number; partCount: number };
 

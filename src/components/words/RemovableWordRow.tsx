@@ -4,10 +4,11 @@ import { memo, type ReactElement } from 'react';
 
 import { useMenus } from '@/context/presentation-context';
 
-import { WordRow, type WordRowProps } from './WordRow';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Swipeable } from '../ui/Swipeable';
+
+import { WordRow, type WordRowProps } from './WordRow';
 
 type RemovableWordRowProps = WordRowProps & { onRemove: (wordId: string) => void };
 

@@ -6,10 +6,11 @@ import { afterDrawing } from '@/context/deferred';
 import { useLang, useMenus } from '@/context/presentation-context';
 import { useLexicon } from '@/hooks/use-lexicon';
 
-import { WordList } from './WordList';
 import { Announcement } from '../ui/Announcement';
 import { EmptyState } from '../ui/EmptyState';
 import { Page } from '../ui/Page';
+
+import { WordList } from './WordList';
 
 export function SearchResults({ query }: { query: string }): ReactElement {
   const { search, words } = useMenus();

@@ -6,13 +6,14 @@ import { useStore } from 'zustand';
 import { useMenus } from '@/context/presentation-context';
 import { useIsCramped, useIsShort } from '@/hooks/use-screen-room';
 
-import { useSelfTest } from './use-self-test';
-import { WordList, type WordListProps } from './WordList';
 import { PlayerBar } from '../player/PlayerBar';
 import { RecitalPlaceContext } from '../player/recital-context';
 import { useListPlayer } from '../player/use-list-player';
 import { Chip } from '../ui/Chip';
 import { View } from '../ui/styled';
+
+import { useSelfTest } from './use-self-test';
+import { WordList, type WordListProps } from './WordList';
 
 type StudyListProps = WordListProps & {
   summary: ReactElement;

@@ -2,8 +2,9 @@
 
 import type { ReactElement } from 'react';
 
-import { useFittedText, type Fitting } from './use-fitted-text';
 import { Label } from '../ui/Label';
+
+import { useFittedText, type Fitting } from './use-fitted-text';
 
 export function Transliteration(props: Fitting & { children: string }): ReactElement {
   const { children, size = 'caption', besidePx, ...label } = props;

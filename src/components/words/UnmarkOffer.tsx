@@ -9,14 +9,15 @@ import { useLexicon } from '@/hooks/use-lexicon';
 import { CONTROL_PX } from '@/styles/spacing';
 
 import { ArabicText } from '../ArabicText';
-import { useUnmarking } from './use-unmarking';
-import { WordMeaning } from './WordMeaning';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { GroupRow } from '../ui/GroupRow';
 import { Label } from '../ui/Label';
 import { Section } from '../ui/Section';
 import { View } from '../ui/styled';
+
+import { useUnmarking } from './use-unmarking';
+import { WordMeaning } from './WordMeaning';
 
 const MOST_UNFOLDED = 4;
 

@@ -8,18 +8,19 @@ import { useLexicon } from '@/hooks/use-lexicon';
 import { otherFormOf, type Word } from '@/models/content';
 import { useStack } from '@/navigation/routes';
 
-import { FormRow } from './FormRow';
-import { ListenButtons } from './ListenButtons';
-import { TagToggle } from './TagToggle';
-import { Transliteration } from './Transliteration';
-import { WordHero } from './WordHero';
-import { WordMeaning } from './WordMeaning';
 import { Card } from '../ui/Card';
 import { Columns } from '../ui/Columns';
 import { GroupRow } from '../ui/GroupRow';
 import { Label } from '../ui/Label';
 import { RowGroup } from '../ui/RowGroup';
 import { Section } from '../ui/Section';
+
+import { FormRow } from './FormRow';
+import { ListenButtons } from './ListenButtons';
+import { TagToggle } from './TagToggle';
+import { Transliteration } from './Transliteration';
+import { WordHero } from './WordHero';
+import { WordMeaning } from './WordMeaning';
 
 export function WordFacts({ word }: { word: Word }): ReactElement {
   const menus = useMenus();

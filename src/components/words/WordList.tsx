@@ -8,11 +8,12 @@ import { useTextScale } from '@/context/presentation-context';
 import { useLexicon } from '@/hooks/use-lexicon';
 import { useStack, type ListSpot } from '@/navigation/routes';
 
+import { ListPage, type ListWiring } from '../ui/ListPage';
+import { SwipeArea } from '../ui/Swipeable';
+
 import { RemovableWordRow } from './RemovableWordRow';
 import type { SelfTest } from './use-self-test';
 import { WordRow, type WordRowProps } from './WordRow';
-import { ListPage, type ListWiring } from '../ui/ListPage';
-import { SwipeArea } from '../ui/Swipeable';
 
 // It only decides how many rows are drawn before any has been measured.
 const USUAL_ROW_PX = 102;

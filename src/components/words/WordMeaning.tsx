@@ -7,8 +7,9 @@ import type { Word } from '@/models/content';
 import { localize } from '@/models/language';
 
 import { Translated } from '../Translated';
-import { useFittedText, type Fitting } from './use-fitted-text';
 import { Label } from '../ui/Label';
+
+import { useFittedText, type Fitting } from './use-fitted-text';
 
 type WordMeaningProps = Fitting & { word: Word };
 

@@ -10,17 +10,18 @@ import { longestWordPx } from '@/styles/fit-text';
 import { CONTROL_PX } from '@/styles/spacing';
 
 import { ArabicText } from '../ArabicText';
+import { useIsRecited } from '../player/recital-context';
+import { TappableCard } from '../ui/Card';
+import { Label } from '../ui/Label';
+import { View } from '../ui/styled';
+import { Tappable } from '../ui/Tappable';
+
 import { OtherFormChip } from './FormChip';
 import { SpeakerButton } from './SpeakerButton';
 import { TagToggle } from './TagToggle';
 import { Transliteration } from './Transliteration';
 import { WordMeaning } from './WordMeaning';
 import { STANDING_PX, WordStanding } from './WordStanding';
-import { useIsRecited } from '../player/recital-context';
-import { TappableCard } from '../ui/Card';
-import { Label } from '../ui/Label';
-import { View } from '../ui/styled';
-import { Tappable } from '../ui/Tappable';
 
 export type WordRowProps = {
   word: Word;
