@@ -1,7 +1,6 @@
 // The words that one of the learner's lists shows while it is open.
 
 import { useFocusEffect } from '@react-navigation/native';
-import isEqual from 'lodash/isEqual';
 import { useCallback, useState } from 'react';
 
 import { useServices } from '@/context/services-context';
@@ -35,7 +34,7 @@ export function useListedWords(kind: ListKind, order: ListOrder): ListedWords {
   const [shownIds, setShownIds] = useState(listNow);
   const refresh = useCallback(() => {
     const listed = listNow();
-    setShownIds((shown) => (isEqual(shown, listed) ? shown : listed));
+    setShownIds((shown) => (shown.join() === listed.join() ? shown : listed));
   }, [listNow]);
   useFocusEffect(refresh);
 

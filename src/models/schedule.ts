@@ -34,7 +34,9 @@ export function isDue(schedule: Schedule | undefined, today: number): boolean {
 }
 
 export function dueWordIds(schedules: Schedules, today: number): string[] {
-  return [...schedules.values()].filter((schedule) => isDue(schedule, today)).map(({ wordId }) => wordId);
+  const due: string[] = [];
+  schedules.forEach((schedule, wordId) => isDue(schedule, today) && due.push(wordId));
+  return due;
 }
 
 function cardOf(schedule: Schedule | undefined, today: number): Card {
