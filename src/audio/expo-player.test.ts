@@ -54,6 +54,17 @@ test('Android is given no audio mode, which would turn its speakerphone on', asy
   expect([liveAssets(), setAudioModeAsync.mock.calls]).toEqual([[A], []]);
 });
 
+test.each(['addListener', 'setPlaybackRate'])('a player whose %s throws is released', async (call) => {
+  const create = createAudioPlayer.getMockImplementation();
+  const refuse = () => {
+    throw new Error('Refused');
+  };
+  createAudioPlayer.mockImplementationOnce((asset) => Object.assign(create(asset), { [call]: refuse }));
+  await say('a.mp3');
+  expect([nativePlayers.length, livePlayers(), toast.mock.calls.length]).toEqual([1, [], 1]);
+  expect(jest.getTimerCount()).toBe(0);
+});
+
 describe('the system interrupts a clip, which is released and has not failed', () => {
   afterEach(() => expect([livePlayers(), toast.mock.calls]).toEqual([[], []]));
 

@@ -16,6 +16,7 @@ export function startPlayback(asset: number, rate: number, { onEnd, onError }: L
   // Otherwise iOS ends the audio session 100 ms after a pause, while the next clip is loading.
   const native = createAudioPlayer(asset, { keepAudioSessionActive: true });
   let timer = setTimeout(() => onError('It did not load in time.'), LOAD_TIMEOUT_MS);
+  let subscription: { remove: () => void } | undefined;
 
   function interruptIn(milliseconds: number): void {
     clearTimeout(timer);
@@ -35,21 +36,27 @@ export function startPlayback(asset: number, rate: number, { onEnd, onError }: L
     }
   }
 
-  const subscription = native.addListener('playbackStatusUpdate', follow);
-  native.setPlaybackRate(rate, 'high');
+  function release(): void {
+    clearTimeout(timer);
+    subscription?.remove();
+    // A paused player resumes after the background, and about 40 unreleased ones silence Android.
+    native.pause();
+    native.remove();
+    native.release();
+  }
+
+  try {
+    subscription = native.addListener('playbackStatusUpdate', follow);
+    native.setPlaybackRate(rate, 'high');
+  } catch (error) {
+    release();
+    throw error;
+  }
   try {
     native.play();
   } catch {
     // iOS refuses the audio session during a call, which is not the clip's fault.
     interruptIn(0);
   }
-
-  return () => {
-    clearTimeout(timer);
-    subscription.remove();
-    // A paused player resumes after the background, and about 40 unreleased ones silence Android.
-    native.pause();
-    native.remove();
-    native.release();
-  };
+  return release;
 }
