@@ -8,7 +8,6 @@
   --spacing: 4px;
   --radius-card: 10px;
   --radius-chip: 24px;
-  --container-page: 640px;
 }
 
 /* The action sheet fades in where it is, instead of sliding. */

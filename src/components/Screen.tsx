@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useMenus } from '@/context/presentation-context';
 import { useStack } from '@/navigation/routes';
+import { WIDEST_PAGE_PX } from '@/styles/spacing';
 
 import { Header, type HeaderProps } from './ui/Header';
 import { IconButton } from './ui/IconButton';
@@ -26,7 +27,9 @@ export function Screen({ leading, children, ...header }: PropsWithChildren<Heade
       style={{ paddingTop: top, paddingBottom: isTab ? 0 : bottom, paddingLeft: left, paddingRight: right }}
     >
       <Header leading={leading === undefined && !isTab ? <BackButton /> : leading} {...header} />
-      <View className="w-full max-w-page flex-1 self-center">{children}</View>
+      <View className="w-full flex-1 self-center" style={{ maxWidth: WIDEST_PAGE_PX }}>
+        {children}
+      </View>
     </View>
   );
 }

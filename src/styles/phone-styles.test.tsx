@@ -63,7 +63,7 @@ test.each([
   ['rounded-card border', { borderRadius: 10, borderWidth: 1 }],
   ['border-t', { borderTopWidth: 1 }],
   ['gap-2.5 p-4', { gap: 10, padding: 16 }],
-  ['w-full max-w-page', { width: '100%', maxWidth: 640 }],
+  ['w-full max-w-full', { width: '100%', maxWidth: '100%' }],
   ['font-bold', { fontWeight: 700 }],
   ['text-center', { textAlign: 'center' }],
 ])('%s is %j', (className, style) => {

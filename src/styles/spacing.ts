@@ -6,4 +6,7 @@ export const PAGE_SPACING = { gap: 8, paddingTop: 10, paddingBottom: 10, padding
 /** From the screen's edge to a card's text: the page's margin, and the card's border and padding. */
 export const CARD_INSET_PX = PAGE_SPACING.paddingLeft + 1 + 14;
 
+/** On a wider screen, lines would be too long to read. */
+export const WIDEST_PAGE_PX = 640;
+
 export const CONTROL_PX = 44;

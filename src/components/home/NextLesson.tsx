@@ -2,34 +2,51 @@
 
 import type { ReactElement } from 'react';
 
-import { useMenus } from '@/context/presentation-context';
+import { useMenus, useTypography } from '@/context/presentation-context';
 import { useServices } from '@/context/services-context';
 import { useLessonName } from '@/hooks/use-lesson-name';
 import { useLoaded } from '@/hooks/use-loaded';
 import { useKnownCount } from '@/hooks/use-records';
-import { useIsCramped } from '@/hooks/use-screen-room';
+import { useCardLine, useIsCramped } from '@/hooks/use-screen-room';
 import type { StudyPlace } from '@/models/parts';
+import { arabicWidthPx } from '@/styles/text-width';
 
 import { ArabicText } from '../ArabicText';
 import { Translated } from '../Translated';
 import { Label } from '../ui/Label';
 import { View } from '../ui/styled';
 
-// With its vowel marks. A longer word would not fit the place that is kept for it.
-const MOST_CHARACTERS = 9;
-const A_THIRD = { width: '33%', flexShrink: 0 } as const;
+const SAMPLE_SIZES = ['row', 'line'] as const;
+
+/** Its box is there before the words are, so that nothing moves when they come. */
+function SampleWord({ wordIds, share }: { wordIds: string[]; share: number }): ReactElement {
+  const lexicon = useLoaded(useServices().lexicon);
+  const { linePx, scale } = useCardLine();
+  const { lineHeight } = useTypography().arabic.row;
+  const width = linePx * share;
+  const words = lexicon ? wordIds.map(lexicon.word).filter(({ pos }) => pos !== 'particle') : [];
+  const [sample] = SAMPLE_SIZES.flatMap((size) => {
+    const word = words.find(({ arabic }) => arabicWidthPx(arabic, size, scale) <= width);
+    return word ? { size, arabic: word.arabic } : [];
+  });
+  return (
+    <ArabicText
+      size={sample?.size ?? 'row'}
+      tone="brand"
+      numberOfLines={1}
+      style={{ width, flexShrink: 0, lineHeight }}
+    >
+      {sample?.arabic ?? '\u00a0'}
+    </ArabicText>
+  );
+}
 
 export function NextLesson({ place }: { place: StudyPlace }): ReactElement {
-  const { catalog, lexicon } = useServices();
   const menus = useMenus();
   const isCramped = useIsCramped();
-  const words = useLoaded(lexicon);
-  const { titles, wordIds } = catalog.lesson(place.lessonId);
+  const { titles, wordIds } = useServices().catalog.lesson(place.lessonId);
   const name = useLessonName(place.lessonId);
   const known = useKnownCount(wordIds);
-  const arabic = [...wordIds.slice(wordIds.indexOf(place.wordId)), ...wordIds]
-    .map((wordId) => words?.word(wordId))
-    .find((word) => word && word.pos !== 'particle' && word.arabic.length <= MOST_CHARACTERS)?.arabic;
 
   return (
     <View className={isCramped ? '' : 'flex-row items-center'}>
@@ -41,10 +58,10 @@ export function NextLesson({ place }: { place: StudyPlace }): ReactElement {
           <Translated texts={titles} />
         </Label>
       </View>
-      {/* Its box is there before the words are, so that nothing moves when they come. */}
-      <ArabicText size="row" tone="brand" numberOfLines={1} style={isCramped ? null : A_THIRD}>
-        {arabic ?? '\u00a0'}
-      </ArabicText>
+      <SampleWord
+        wordIds={[...wordIds.slice(wordIds.indexOf(place.wordId)), ...wordIds]}
+        share={isCramped ? 1 : 1 / 3}
+      />
     </View>
   );
 }

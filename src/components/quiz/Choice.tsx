@@ -6,6 +6,7 @@ import { useLang, useMenus } from '@/context/presentation-context';
 import type { Word } from '@/models/content';
 import { localize } from '@/models/language';
 import type { Verdict } from '@/models/quiz-session';
+import { arabicWidthPx, fitArabic, textWidthPx } from '@/styles/text-width';
 import type { ArabicSize } from '@/styles/typography';
 
 import { ArabicText } from '../ArabicText';
@@ -16,7 +17,6 @@ import { View } from '../ui/styled';
 import type { TappableProps } from '../ui/Tappable';
 import { WordMeaning } from '../words/WordMeaning';
 
-import { arabicWidthPx, fitArabic, textWidthPx } from './question-fit';
 import { useQuestionRoom, type QuestionRoom } from './use-question-room';
 
 type Face = { word: Word; isArabic: boolean };

@@ -6,6 +6,7 @@ import { useMenus, useTypography } from '@/context/presentation-context';
 import { useClip } from '@/hooks/use-speaker';
 import type { DirectionRules } from '@/models/directions';
 import type { Question } from '@/models/quiz';
+import { fitArabic } from '@/styles/text-width';
 
 import { ArabicText } from '../ArabicText';
 import { Card } from '../ui/Card';
@@ -19,7 +20,6 @@ import { TagToggle } from '../words/TagToggle';
 import { Transliteration } from '../words/Transliteration';
 import { WordMeaning } from '../words/WordMeaning';
 
-import { fitArabic } from './question-fit';
 import { useQuestionRoom } from './use-question-room';
 
 type PromptProps = { question: Question; rules: DirectionRules; isAnswered: boolean };

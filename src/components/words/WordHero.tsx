@@ -2,14 +2,15 @@
 
 import type { ReactElement } from 'react';
 
+import { useCardLine } from '@/hooks/use-screen-room';
+import { fitArabic } from '@/styles/text-width';
+
 import { ArabicText } from '../ArabicText';
 
-// With its vowel marks. Set at full size, a longer one may be wider than a small phone's card.
-const MOST_CHARACTERS = 13;
-
 export function WordHero({ arabic, isSmaller }: { arabic: string; isSmaller?: boolean }): ReactElement {
+  const line = useCardLine();
   return (
-    <ArabicText size={isSmaller || arabic.length > MOST_CHARACTERS ? 'phrase' : 'hero'} align="center">
+    <ArabicText size={isSmaller ? 'phrase' : fitArabic(arabic, ['hero', 'phrase'], line)} align="center">
       {arabic}
     </ArabicText>
   );

@@ -1,10 +1,7 @@
 // Fits a text to the width of a card.
 
-import { useWindowDimensions } from 'react-native';
-
-import { useTextScale } from '@/context/presentation-context';
+import { useCardLine } from '@/hooks/use-screen-room';
 import { fitText, type FittedSize } from '@/styles/fit-text';
-import { CARD_INSET_PX } from '@/styles/spacing';
 
 import type { LabelProps } from '../ui/Label';
 
@@ -14,8 +11,8 @@ export type Fitting = LabelProps & { size?: FittedSize; besidePx?: number };
 type Fitted = { text: string; label: LabelProps };
 
 export function useFittedText(whole: string, largest: FittedSize, besidePx = 0): Fitted {
-  const linePx = useWindowDimensions().width - 2 * CARD_INSET_PX - besidePx;
-  const { text, size } = fitText(whole, largest, linePx, useTextScale());
+  const { linePx, scale } = useCardLine();
+  const { text, size } = fitText(whole, largest, linePx - besidePx, scale);
   // Android ignores soft hyphens unless hyphenation is on.
   return { text, label: { size, android_hyphenationFrequency: text === whole ? undefined : 'normal' } };
 }

@@ -1,6 +1,6 @@
-// How wide a question's texts will be, so that it can be laid out before they are drawn.
+// How wide a text will be, so that its place can be laid out before it is drawn.
 
-import { typographyAt, type ArabicSize, type TextSize } from '@/styles/typography';
+import { typographyAt, type ArabicSize, type TextSize } from './typography';
 
 // As shares of the font size. With the allowance for a few wide letters, no entry of the course is wider.
 const ARABIC_LETTER = 0.39;
@@ -9,6 +9,8 @@ const ALLOWANCE = 1.6;
 
 const ARABIC_PADDING_PX = 8;
 const VOWEL_MARKS = /[\u064b-\u065f\u0670]/g;
+
+export type Line = { linePx: number; scale: number };
 
 export function arabicWidthPx(arabic: string, size: ArabicSize, scale: number): number {
   const letters = arabic.replace(VOWEL_MARKS, '').length;
@@ -24,7 +26,7 @@ export function textWidthPx(text: string, size: TextSize, scale: number): number
 export function fitArabic(
   arabic: string,
   sizes: readonly [ArabicSize, ...ArabicSize[]],
-  { linePx, scale }: { linePx: number; scale: number },
+  { linePx, scale }: Line,
 ): ArabicSize {
   return sizes.reduce((size, smaller) => (arabicWidthPx(arabic, size, scale) <= linePx ? size : smaller));
 }

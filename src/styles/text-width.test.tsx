@@ -1,4 +1,4 @@
-import { arabicWidthPx, fitArabic } from './question-fit';
+import { arabicWidthPx, fitArabic } from './text-width';
 
 const SIZES = ['hero', 'phrase', 'line'] as const;
 
