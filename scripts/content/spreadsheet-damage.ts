@@ -5,10 +5,10 @@ import { LANGS } from '@/models/language';
 // The apostrophe that keeps such a cell text is either lost on saving or shown to the learner.
 const FORMULA_START = /^'?[-=+@]/;
 // Every language starts its error values with #, but for LibreOffice's numbered ones, such as Fehler:509.
-const ERROR_VALUE = /^#|^\p{L}+ ?: ?\d{3}$/u;
+const ERROR_VALUE = /^#|^\p{L}+\s?: ?\d{3}$/u;
 // In capitals only: in lower case they are ordinary translations.
 const TRUTH_VALUE = /^(TRUE|FALSE|WAHR|FALSCH|DOĞRU|YANLIŞ|VRAI|FAUX|BENAR|SALAH)$/;
-const NUMBER_OR_DATE = /^\d[\d.,:/ -]*(E[+-]\d+|%|[AP]M)?$/;
+const NUMBER_OR_DATE = /^\d[\d.,:/\s-]*(E[+-]\d+|%|[AP]M)?$/;
 const MONTHS = LANGS.flatMap((lang) =>
   Array.from({ length: 12 }, (_, month) =>
     new Date(2000, month).toLocaleString(lang, { month: 'short' }).replace('.', ''),

@@ -41,6 +41,11 @@ describe('a table saved another way gives the same course', () => {
     expect(word.translations.en).toBe('teacher 👩\u200D🏫');
   });
 
+  test('a French mark stays on the line of its word, whichever space was typed', () => {
+    const [word] = courseOf({ [LESSON]: lessonTable({ fr: 'mot « quoi\u202F? » seul' }) }).words;
+    expect(word.translations.fr).toBe('mot «\u00A0quoi\u00A0?\u00A0» seul');
+  });
+
   test('quotation marks inside a cell are kept, whether escaped or typed', () => {
     for (const en of ['the word "house"', '"the word ""house"""']) {
       expect(courseOf({ [LESSON]: lessonTable({ en }) }).words[0].translations.en).toBe('the word "house"');

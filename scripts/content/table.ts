@@ -25,12 +25,16 @@ export type Table<Column extends string> = {
 
 type Line = { line: number; lastLine: number; cells: string[] };
 
+// French sets these marks off by a space, at which a line must not break.
+const SPACE_AT_MARK = / (?=[?!:;»])|(?<=«) /g;
+
 /** NFC also puts a vowel and its shadda in one order. \p{Cf} holds direction marks, and an emoji's joiner. */
 function clean(cell: string): string {
   return cell
     .replace(/(?!\u200D\p{Extended_Pictographic})\p{Cf}/gu, '')
     .replace(/\p{Zs}+/gu, ' ')
     .trim()
+    .replace(SPACE_AT_MARK, '\u00A0')
     .normalize('NFC');
 }
 
