@@ -48,6 +48,15 @@ test('two flags in each of two books ask exactly those four, each among its own 
   }
 });
 
+test('choices are picked only for the questions that are reached, and then stay', () => {
+  const wordsInBookOf = jest.fn(lexicon.wordsInBookOf);
+  const questions = composeQuiz(planFor(lesson), recordsWith({}), { ...lexicon, wordsInBookOf }, TODAY);
+  const { choices, retryChoices } = questions[0];
+  expect(questions.length).toBeGreaterThan(1);
+  expect(questions[0]).toMatchObject({ choices, retryChoices });
+  expect(wordsInBookOf).toHaveBeenCalledTimes(1);
+});
+
 test.each([
   ['a list', (wordIds) => ({ source: 'favorites', wordIds })],
   ['a part', (wordIds) => ({ source: 'lessons', occasion: 'part', wordIds })],

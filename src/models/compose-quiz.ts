@@ -1,6 +1,7 @@
 // Turns a plan into questions.
 
 import findLast from 'lodash/findLast';
+import once from 'lodash/once';
 import sample from 'lodash/sample';
 import shuffle from 'lodash/shuffle';
 
@@ -58,7 +59,18 @@ export function composeQuiz(plan: QuizPlan, records: Records, lookup: WordLookup
   };
   return drawWords(plan, records, today).map((wordId) => {
     const word = lookup.word(wordId);
-    const choices = shuffle([word, ...pickDistractors(word, lookup.wordsInBookOf(word), terms)]);
-    return { word, form: pickForm?.(word), choices, retryChoices: inAnotherOrder(choices) };
+    // Picked when they are first read, so that a long quiz starts as fast as a short one.
+    const choices = once(() => shuffle([word, ...pickDistractors(word, lookup.wordsInBookOf(word), terms)]));
+    const retryChoices = once(() => inAnotherOrder(choices()));
+    return {
+      word,
+      form: pickForm?.(word),
+      get choices() {
+        return choices();
+      },
+      get retryChoices() {
+        return retryChoices();
+      },
+    };
   });
 }
