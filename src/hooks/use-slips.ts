@@ -22,6 +22,9 @@ export function useSlips(kind: ListKind): ReadonlyMap<string, WordState> {
       return undefined;
     }
     return store.observable.subscribe(({ wordStates }, before) => {
+      if (wordStates === before.wordStates) {
+        return;
+      }
       const hasTag = (wordId: string): boolean => wordStates.get(wordId)?.[tag] === true;
       const isInList = findLast(stack.getState().routes, ({ name }) => name !== 'WordDetail')?.key === key;
       for (const state of isInList ? before.wordStates.values() : []) {

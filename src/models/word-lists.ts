@@ -1,5 +1,7 @@
 // The learner's own lists: who belongs to each, and in which order.
 
+import groupBy from 'lodash/groupBy';
+
 import { FULL_RUN, isDifficult, runIn, type Tag, type WordState, type WordStates } from './word-state';
 
 export const LIST_KINDS = ['marked', 'favorites', 'difficult'] as const;
@@ -30,6 +32,15 @@ export function listSize(states: WordStates, kind: ListKind): number {
   return members(states, kind).length;
 }
 
+/** The dates are all in UTC, so they sort as text, which a phone does many times faster than by a function. */
+function newestFirst(listed: WordState[], since: Membership['since']): WordState[] {
+  const byDate = groupBy(listed, (state) => since(state) ?? '');
+  return Object.keys(byDate)
+    .sort()
+    .reverse()
+    .flatMap((date) => byDate[date] ?? []);
+}
+
 /** By date, the newest comes first and ties keep course order. */
 export function sortedWordIds(
   states: WordStates,
@@ -45,14 +56,7 @@ export function sortedWordIds(
       listed.push(state);
     }
   }
-  if (order === 'date') {
-    // The dates are all in UTC, so their text sorts as they do.
-    listed.sort((one, other) => {
-      const [first, second] = [since(one) ?? '', since(other) ?? ''];
-      return Number(first < second) - Number(first > second);
-    });
-  }
-  return listed.map((state) => state.wordId);
+  return (order === 'date' ? newestFirst(listed, since) : listed).map((state) => state.wordId);
 }
 
 export function readyToUnmark(states: WordStates, wordIds: readonly string[]): string[] {
