@@ -73,6 +73,16 @@ for (const [learner, seed] of Object.entries(learners)) {
   });
 }
 
+// These begin with short words of wide letters, such as مُصْحَفٌ.
+for (const lastLessonId of [202, 216, 226]) {
+  test(`Home shows a whole word of lesson ${lastLessonId} on a narrow phone`, async ({ page }) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    await launch(page, { lastLessonId });
+    const word = page.locator(HEADWORD).filter({ hasText: /\p{L}/u });
+    expect(await word.evaluate((box) => box.scrollWidth - box.clientWidth)).toBe(0);
+  });
+}
+
 test('Continue starts at the first lesson, follows study and not a look-up, and survives a reload', async ({
   page,
 }) => {

@@ -3,7 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { en } from '@/i18n/en';
 import { MAIN_FILE } from '@/storage/save-file';
-import { changeAppState } from '@/testing/phone';
+import { changeAppState, responderFor } from '@/testing/phone';
 import { lexicon, openLesson, press, renderApp, WORDS } from '@/testing/render-app';
 
 const flag = (word) => press(`${en.word.marked}: ${word.transliteration}`, 'switch');
@@ -60,6 +60,13 @@ describe('a clip that fails', () => {
     await failOnce();
     expectNotice(en.notices.audioUnavailable);
     expect(screen.getByRole('button', { disabled: true })).toHaveAccessibleName(listen);
+  });
+
+  test('keeps a tap on its disabled button from the row, which would open the word', async () => {
+    await failOnce();
+    const [row] = screen.getAllByTestId('word-row');
+    expect(responderFor(screen.getByText(WORDS[0].arabic)) === row).toBe(true);
+    expect(responderFor(screen.getByRole('button', { name: listen })) === row).toBe(false);
   });
 
   test.each([

@@ -31,6 +31,12 @@ test("a marked word's run is read out in words, with the word", async () => {
   expect(saying('2 of 2 right in a row')).toHaveTextContent(/^pen/);
 });
 
+test('the tick of a known word is a view that a phone keeps, with its label', async () => {
+  await renderApp({ progress: { wordStates: statesOf({ w0: { known: true } }) } });
+  await openLesson();
+  expect(screen.getByLabelText(en.word.known)).toHaveProp('collapsable', false);
+});
+
 describe('a word removed from Difficult', () => {
   const difficult = { difficulty: 3, difficultAt: MONDAY, favorite: true, favoritedAt: MONDAY };
   const pressRemove = () => press(`${en.list.remove}: ${WORDS[0].transliteration}`);

@@ -39,6 +39,11 @@ export async function touch(control: ReactTestInstance, { x = 200, y = 700 } = {
   await wait(0);
 }
 
+/** The view that a touch on the control goes to: the innermost one that wants it. */
+export function responderFor(control: ReactTestInstance): ReactTestInstance | undefined {
+  return [...viewsAbove(control), control].findLast((view) => view.props.onStartShouldSetResponder?.());
+}
+
 /** Drags the first thing that can be swiped, to the right if the distance is positive. */
 export async function swipe(translationX: number, velocityX = 0): Promise<void> {
   const [{ props }] = screen.UNSAFE_getAllByType(GestureDetector);
