@@ -31,7 +31,7 @@ const WITHOUT_CLASSES = {
   name: 'react-native',
   importNames: ['Pressable', 'ScrollView', 'TextInput', 'View'],
   allowTypeImports: true,
-  message: 'This one ignores className. Import it from components/ui/styled.',
+  message: 'This one ignores className. Use Tappable, or the one of components/ui/styled.',
 };
 const REACT_AND_EXPO = { regex: '^@?(react|expo)', message: 'Rules are free of React and Expo.' };
 
@@ -78,7 +78,7 @@ module.exports = defineConfig([
       ],
     },
   },
-  { files: ['src/components/ui/styled.ts'], rules: { 'no-restricted-imports': 'off' } },
+  { files: ['src/components/ui/{styled.ts,Tappable.tsx}'], rules: { 'no-restricted-imports': 'off' } },
   {
     files: ['src/models/**'],
     rules: { 'no-restricted-imports': ['error', { paths: [WHOLE_LODASH], patterns: [REACT_AND_EXPO] }] },

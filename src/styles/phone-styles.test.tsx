@@ -10,7 +10,7 @@ import { View } from '@/components/ui/styled';
 import { Section } from '@/components/ui/Section';
 import { Tappable } from '@/components/ui/Tappable';
 import { en } from '@/i18n/en';
-import { openSettings, press, renderApp } from '@/testing/render-app';
+import { openSettings, press, renderApp, settle } from '@/testing/render-app';
 
 import { applyTheme } from './apply-theme';
 import { PALETTES } from './colors';
@@ -50,12 +50,12 @@ test('every class in the source gives a style on a phone', () => {
   const source = join(__dirname, '..');
   const files = readdirSync(source, { recursive: true }).filter((file) => /(?<!\.test)\.tsx$/.test(file));
   const classes = new Set(files.flatMap((file) => classesIn(join(source, file))));
-  expect(classes).toContain('active:opacity-60');
+  expect(classes).toContain('rounded-card');
   const isDropped = (name) => {
     const values = Object.values(styleOf(name));
     return values.length === 0 || values.some((value) => value === undefined || Number.isNaN(value));
   };
-  expect([...classes].filter((name) => !name.startsWith('active:') && isDropped(name))).toEqual([]);
+  expect([...classes].filter(isDropped)).toEqual([]);
 });
 
 test.each([
@@ -123,8 +123,10 @@ test('a control dims while pressed, and is not mounted anew when its classes cha
   const button = screen.getByRole('button');
   screen.rerender(control('border border-good bg-goodwash'));
   expect(screen.getByRole('button')).toBe(button);
-  fireEvent(button, 'pressIn');
+  const finger = { nativeEvent: {}, currentTarget: { measure() {} }, persist() {} };
+  fireEvent(button, 'responderGrant', finger);
   expect(button).toHaveStyle({ opacity: 0.6, backgroundColor: PALETTES.light.goodwash });
-  fireEvent(button, 'pressOut');
+  fireEvent(button, 'responderRelease', finger);
+  await settle();
   expect(button).not.toHaveStyle({ opacity: 0.6 });
 });

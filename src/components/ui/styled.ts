@@ -4,18 +4,20 @@
 import { styled } from 'nativewind';
 import type { ComponentType } from 'react';
 import {
-  Pressable as PlainPressable,
   ScrollView as PlainScrollView,
   TextInput as PlainTextInput,
   View as PlainView,
+  type ViewProps,
 } from 'react-native';
 
 /** Keeps the component's own type, as the library's mapped one is too large for TypeScript. */
-function withClasses<Component>(component: Component): Component {
+export function withClasses<Component>(component: Component): Component {
   return styled(component as ComponentType<{ style: unknown }>) as Component;
 }
 
-export const Pressable = withClasses(PlainPressable);
 export const ScrollView = withClasses(PlainScrollView);
 export const TextInput = withClasses(PlainTextInput);
 export const View = withClasses(PlainView);
+
+/** A view without classes, for what a list draws many times. */
+export const Box: ComponentType<Omit<ViewProps, 'className'>> = PlainView;

@@ -1,15 +1,31 @@
 // Another form of a word, which plays on a tap.
 
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { useMenus } from '@/context/presentation-context';
+import { useMenus, usePalette } from '@/context/presentation-context';
 import { useClip } from '@/hooks/use-speaker';
 import { otherFormOf, type Spoken, type Word } from '@/models/content';
 
 import { ArabicText } from '../ArabicText';
 import { Label } from '../ui/Label';
-import { View } from '../ui/styled';
+import { Box } from '../ui/styled';
 import { Tappable } from '../ui/Tappable';
+
+const STYLES = StyleSheet.create({
+  chip: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    paddingLeft: 10,
+    paddingRight: 6,
+  },
+  failed: { opacity: 0.4 },
+  ground: { position: 'absolute', top: 4, bottom: 4, left: 0, right: 0, borderRadius: 24 },
+  caption: { paddingVertical: 8 },
+});
 
 type FormChipProps = {
   form: Spoken;
@@ -26,11 +42,11 @@ export function FormChip({ form, caption, name }: FormChipProps): ReactElement {
       aria-label={`${name ?? caption}: ${form.transliteration}`}
       accessibilityHint={useMenus().word.listen}
       disabled={hasFailed}
-      className={`max-w-full flex-row flex-wrap content-center items-center pl-2.5 pr-1.5 ${hasFailed ? 'opacity-40' : ''}`}
+      style={[STYLES.chip, hasFailed && STYLES.failed]}
       onPress={play}
     >
-      <View className="absolute bottom-1 left-0 right-0 top-1 rounded-chip bg-page" />
-      <Label size="caption" tone="soft" style={{ paddingVertical: 8 }}>
+      <Box style={[STYLES.ground, { backgroundColor: usePalette().page }]} />
+      <Label size="caption" tone="soft" style={STYLES.caption}>
         {caption}
       </Label>
       <ArabicText size="inline">{form.arabic}</ArabicText>

@@ -1,6 +1,7 @@
 // A word in a list, with its star, flag, other form and speaker.
 
 import { memo, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useLang, useMenus, useTextScale } from '@/context/presentation-context';
 import { useLessonName } from '@/hooks/use-lesson-name';
@@ -13,7 +14,7 @@ import { ArabicText } from '../ArabicText';
 import { useIsRecited } from '../player/recital-context';
 import { TappableCard } from '../ui/Card';
 import { Label } from '../ui/Label';
-import { View } from '../ui/styled';
+import { Box } from '../ui/styled';
 import { Tappable } from '../ui/Tappable';
 
 import { OtherFormChip } from './FormChip';
@@ -35,6 +36,17 @@ export type WordRowProps = {
 const LEAST_MEANING_PX = 110;
 // On a phone, a tap on a disabled control would otherwise go to the card.
 const KEEPS_TAPS = { onStartShouldSetResponder: (): boolean => true };
+
+const STYLES = StyleSheet.create({
+  sides: { flex: 1, flexDirection: 'row', flexWrap: 'wrap-reverse', alignItems: 'center' },
+  meaningSide: { flexGrow: 99, flexShrink: 1 },
+  meaning: { justifyContent: 'center', paddingLeft: 10, paddingTop: 4 },
+  meaningLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  controls: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', alignSelf: 'flex-start' },
+  arabicSide: { flexGrow: 1, maxWidth: '100%', paddingBottom: 6 },
+  arabic: { marginBottom: -6 },
+  transliteration: { paddingHorizontal: 4 },
+});
 
 export const WordRow = memo(function WordRow(props: WordRowProps): ReactElement {
   const { word, onPress, isConcealed, showsLesson, showsRun, extraControl } = props;
@@ -58,42 +70,42 @@ export const WordRow = memo(function WordRow(props: WordRowProps): ReactElement 
       className="flex-row items-center pl-1"
       {...press}
     >
-      <View className="flex-1 flex-row flex-wrap-reverse items-center">
-        <View className="shrink grow-99" style={{ flexBasis }}>
-          <Tappable aria-current={isRecited || undefined} className="justify-center pl-2.5 pt-1" {...press}>
-            <View className="flex-row items-center gap-1.5">
+      <Box style={STYLES.sides}>
+        <Box style={[STYLES.meaningSide, { flexBasis }]}>
+          <Tappable aria-current={isRecited || undefined} style={STYLES.meaning} {...press}>
+            <Box style={STYLES.meaningLine}>
               {isConcealed ? (
                 <Label tone="brand">{list.tapToReveal}</Label>
               ) : (
                 <WordMeaning word={word} size="title" besidePx={CONTROL_PX + STANDING_PX} />
               )}
               <WordStanding wordId={word.id} showsRun={showsRun} />
-            </View>
+            </Box>
             {showsLesson ? (
               <Label size="caption" tone="soft">
                 {lessonName}
               </Label>
             ) : null}
           </Tappable>
-          <View className="flex-row flex-wrap items-center self-start" {...KEEPS_TAPS}>
+          <Box style={STYLES.controls} {...KEEPS_TAPS}>
             <TagToggle tag="favorite" wordId={word.id} subject={word.transliteration} />
             <TagToggle tag="marked" wordId={word.id} subject={word.transliteration} />
             {isConcealed ? null : <OtherFormChip word={word} />}
-          </View>
-        </View>
-        <View className="max-w-full grow pb-1.5">
-          <ArabicText size="row" style={{ marginBottom: -6 }}>
+          </Box>
+        </Box>
+        <Box style={STYLES.arabicSide}>
+          <ArabicText size="row" style={STYLES.arabic}>
             {word.arabic}
           </ArabicText>
-          <Transliteration besidePx={CONTROL_PX} align="right" style={{ paddingHorizontal: 4 }}>
+          <Transliteration besidePx={CONTROL_PX} align="right" style={STYLES.transliteration}>
             {word.transliteration}
           </Transliteration>
-        </View>
-      </View>
-      <View {...KEEPS_TAPS}>
+        </Box>
+      </Box>
+      <Box {...KEEPS_TAPS}>
         <SpeakerButton audioFile={word.audioFile} subject={word.transliteration} />
         {extraControl}
-      </View>
+      </Box>
     </TappableCard>
   );
 });

@@ -2,16 +2,22 @@
 
 import times from 'lodash/times';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { useMenus } from '@/context/presentation-context';
+import { useMenus, usePalette } from '@/context/presentation-context';
 import { useRecords } from '@/hooks/use-records';
 import { FULL_RUN } from '@/models/word-state';
 
 import { Icon } from '../ui/Icon';
-import { View } from '../ui/styled';
+import { Box } from '../ui/styled';
 
 /** The most width that it takes, with its gap. */
 export const STANDING_PX = 30;
+
+const STYLES = StyleSheet.create({
+  run: { flexDirection: 'row', gap: 4 },
+  dot: { width: 10, height: 10, borderRadius: 5, borderWidth: 1 },
+});
 
 export function WordStanding({
   wordId,
@@ -21,31 +27,35 @@ export function WordStanding({
   showsRun?: boolean;
 }): ReactElement | null {
   const { word } = useMenus();
+  const { good, soft } = usePalette();
   const state = useRecords((records) => records.wordStates.get(wordId));
 
   if (showsRun && state?.marked) {
     const run = state.run ?? 0;
     return (
-      <View
+      <Box
         testID="word-run"
         collapsable={false}
         role="img"
         aria-label={word.run(run, FULL_RUN)}
-        className="flex-row gap-1"
+        style={STYLES.run}
       >
         {times(FULL_RUN, (dot) => (
-          <View
+          <Box
             key={dot}
-            className={`h-2.5 w-2.5 rounded-card border ${dot < run ? 'border-good bg-good' : 'border-soft'}`}
+            style={[
+              STYLES.dot,
+              dot < run ? { borderColor: good, backgroundColor: good } : { borderColor: soft },
+            ]}
           />
         ))}
-      </View>
+      </Box>
     );
   }
   return state?.known ? (
     // A phone would flatten a view that has only a role and a label.
-    <View collapsable={false} role="img" aria-label={word.known}>
+    <Box collapsable={false} role="img" aria-label={word.known}>
       <Icon name="known" color="good" size={18} />
-    </View>
+    </Box>
   ) : null;
 }
