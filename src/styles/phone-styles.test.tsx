@@ -6,6 +6,7 @@ import { Appearance, StyleSheet } from 'react-native';
 import ts from 'typescript';
 
 import { ArabicText } from '@/components/ArabicText';
+import { IconButton } from '@/components/ui/IconButton';
 import { View } from '@/components/ui/styled';
 import { Section } from '@/components/ui/Section';
 import { Tappable } from '@/components/ui/Tappable';
@@ -115,6 +116,11 @@ test("a section's caption does not shrink beside its actions", () => {
   render(<Section caption="Missed" actions={<View />} />);
   expect(screen.getByText('Missed')).toHaveStyle({ flexGrow: 1 });
   expect(screen.getByText('Missed')).not.toHaveStyle({ flexShrink: 1 });
+});
+
+test('a control is as large as a thumb, and its classes add to its own style', () => {
+  render(<IconButton icon="play" label="Play" className="min-h-12" onPress={() => {}} />);
+  expect(screen.getByRole('button')).toHaveStyle({ minWidth: 44, minHeight: 48, alignItems: 'center' });
 });
 
 test('a control dims while pressed, and is not mounted anew when its classes change', async () => {

@@ -16,7 +16,7 @@ import { Translated } from '../Translated';
 import { Label } from '../ui/Label';
 import { View } from '../ui/styled';
 
-const SAMPLE_SIZES = ['row', 'line'] as const;
+const SAMPLE_SIZES = ['row', 'choice', 'line'] as const;
 
 /** Its box is there before the words are, so that nothing moves when they come. */
 function SampleWord({ wordIds, share }: { wordIds: string[]; share: number }): ReactElement {
