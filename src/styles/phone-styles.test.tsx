@@ -102,6 +102,12 @@ test("the navigation bar's buttons follow the chosen theme, and not the phone's"
   expect(ink()).toBe('dark');
 });
 
+test('a screen fills a phone, and is at most 640 wide on a tablet', async () => {
+  await renderApp();
+  const styles = screen.UNSAFE_getAllByType('View').map(({ props }) => StyleSheet.flatten(props.style));
+  expect(styles).toContainEqual(expect.objectContaining({ width: '100%', maxWidth: 640 }));
+});
+
 test('Arabic keeps both its classes and its style', () => {
   render(<ArabicText size="row">أُمٌّ</ArabicText>);
   expect(screen.getByText('أُمٌّ')).toHaveStyle({
