@@ -16,9 +16,14 @@ export function useCardLine(): Line {
   return { linePx: pagePx - 2 * CARD_INSET_PX, scale: useTextScale() };
 }
 
+/** Larger text counts as a narrower screen. */
+export function useIsNarrowerThan(widthPx: number): boolean {
+  return useWindowDimensions().width / useTextScale() < widthPx;
+}
+
 /** Things side by side must stack. */
 export function useIsCramped(): boolean {
-  return useWindowDimensions().width / useTextScale() < NARROWEST_ROOMY_WIDTH;
+  return useIsNarrowerThan(NARROWEST_ROOMY_WIDTH);
 }
 
 /** What should show without scrolling must be set smaller. */

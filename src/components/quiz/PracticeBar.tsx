@@ -3,9 +3,9 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { useMenus, useTextScale } from '@/context/presentation-context';
+import { useMenus } from '@/context/presentation-context';
 import { useSettings } from '@/hooks/use-records';
-import { useIsCramped } from '@/hooks/use-screen-room';
+import { useIsCramped, useIsNarrowerThan } from '@/hooks/use-screen-room';
 import { canQuiz, questionCount } from '@/models/quiz';
 import { useStack } from '@/navigation/routes';
 
@@ -30,7 +30,7 @@ const NARROWEST_FOR_TWO_LABELS = 350;
 
 function FlashcardsButton({ onPress }: { onPress: () => void }): ReactElement {
   const { title } = useMenus().cards;
-  const isNarrow = useWindowDimensions().width / useTextScale() < NARROWEST_FOR_TWO_LABELS;
+  const isNarrow = useIsNarrowerThan(NARROWEST_FOR_TWO_LABELS);
   return isNarrow ? (
     <IconButton
       icon="cards"
